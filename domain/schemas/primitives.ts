@@ -1,0 +1,38 @@
+import * as z from "zod";
+
+import { LIMITS } from "../limits";
+
+/** JSON holds dollars and memory holds integer cents. This codec is the only conversion. */
+export const moneySchema = z.codec(
+  z
+    .number()
+    .min(0)
+    .max(LIMITS.amountCents / 100)
+    .refine(
+      (dollars) => Math.abs(dollars * 100 - Math.round(dollars * 100)) < 1e-6,
+      "Expected at most two decimal places",
+    ),
+  z.number(),
+  { decode: (dollars) => Math.round(dollars * 100), encode: (cents) => cents / 100 },
+);
+
+/** Printable ASCII without JSON escapes, short enough that a full wallet fits in a backup. */
+export const idSchema = z.string().regex(/^[ !#-[\]-~]{1,80}$/);
+
+export const nameSchema = z
+  .string()
+  .trim()
+  .min(1, "Enter a name")
+  .max(LIMITS.nameLength, `Use at most ${LIMITS.nameLength} characters`);
+
+export const lastDigitsSchema = z.string().regex(/^\d{4,5}$/, "Enter the last 4 or 5 digits");
+
+export const dateSchema = z.iso.date();
+
+export const instantSchema = z.iso.datetime({ offset: true, local: true });
+
+export const reminderDaysSchema = z.int().min(1).max(LIMITS.reminderDays);
+
+export const pointsSchema = z.int().min(0).max(LIMITS.points);
+
+export const centsPerPointSchema = z.number().min(0).max(LIMITS.centsPerPoint);
