@@ -1,12 +1,4 @@
-import type { ExpoConfig } from "expo/config";
+import { expo } from "../app.json";
+import publisher from "./example-publisher.json";
 
-const config: ExpoConfig = {
-  name: "Earnback",
-  slug: "earnback",
-  version: "1.0.0",
-  scheme: "earnback",
-  userInterfaceStyle: "automatic",
-  platforms: ["ios", "android", "web"],
-};
-
-export default config;
+export default { ...expo, platforms: [...expo.platforms, "web"], extra: { publisher } };
