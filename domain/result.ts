@@ -34,3 +34,7 @@ export function createSuccess<T>(value: T): Result<T> {
 export function createFailure(code: ErrorCode, message: string): Failure {
   return { ok: false, error: { code, message } };
 }
+
+export function mapResult<T, U>(result: Result<T>, transform: (value: T) => U): Result<U> {
+  return result.ok ? createSuccess(transform(result.value)) : result;
+}

@@ -27,9 +27,13 @@ export const nameSchema = z
 
 export const lastDigitsSchema = z.string().regex(/^\d{4,5}$/, "Enter the last 4 or 5 digits");
 
-export const dateSchema = z.iso.date();
+const SUPPORTED_CENTURIES = /^(19|20)/;
 
-export const instantSchema = z.iso.datetime({ offset: true, local: true });
+export const dateSchema = z.iso.date().regex(SUPPORTED_CENTURIES);
+
+export const instantSchema = z.iso
+  .datetime({ offset: true, local: true })
+  .regex(SUPPORTED_CENTURIES);
 
 export const reminderDaysSchema = z.int().min(1).max(LIMITS.reminderDays);
 

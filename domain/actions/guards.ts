@@ -1,0 +1,67 @@
+import type * as z from "zod";
+
+import { findHeldCard, type CardPerk, type HeldCard } from "../held-cards";
+import { FREE_CARD_COUNT, LIMITS } from "../limits";
+import { formatCount, formatMoney, type Cents } from "../money";
+import { createFailure, createSuccess, type Failure, type Result } from "../result";
+import { type PerkKey, type Wallet } from "../wallet";
+
+export const READ_ONLY_MESSAGE = `This card is read-only. The free plan covers your own ${FREE_CARD_COUNT} oldest cards.`;
+
+export function requireCard(wallet: Wallet, userCardId: string): Result<HeldCard> {
+  const card = findHeldCard(wallet, userCardId);
+  return card
+    ? createSuccess(card)
+    : createFailure("not-found", "This card is no longer in your wallet");
+}
+
+export function requireEditableCard(wallet: Wallet, userCardId: string): Result<HeldCard> {
+  const card = requireCard(wallet, userCardId);
+  if (card.ok && card.value.closedOn) {
+    return createFailure("card-closed", "This card is closed. Reopen it to make changes.");
+  }
+  if (card.ok && card.value.isReadOnly) {
+    return createFailure("card-read-only", READ_ONLY_MESSAGE);
+  }
+  return card;
+}
+
+export function requireEditablePerk(wallet: Wallet, key: PerkKey): Result<CardPerk> {
+  const card = requireEditableCard(wallet, key.userCardId);
+  if (!card.ok) {
+    return card;
+  }
+  const perk = card.value.perks.find(({ terms }) => terms.id === key.perkId);
+  return perk
+    ? createSuccess({ card: card.value, perk })
+    : createFailure("not-found", "This credit is no longer on the card");
+}
+
+export function checkPositiveAmount(amount: Cents): Failure | undefined {
+  if (!Number.isInteger(amount) || amount <= 0) {
+    return createFailure("invalid-amount", "Enter an amount above $0");
+  }
+  if (amount > LIMITS.amountCents) {
+    return createFailure(
+      "invalid-amount",
+      `The most you can enter is ${formatMoney(LIMITS.amountCents)}`,
+    );
+  }
+  return undefined;
+}
+
+/** Refuses a `record` that `schema` could not store, so that no action makes a wallet unsavable. */
+export function checkStorable<Schema extends z.ZodType>(
+  schema: Schema,
+  record: z.output<Schema>,
+): Failure | undefined {
+  const issue = schema.safeEncode(record).error?.issues[0];
+  return issue && createFailure("invalid-input", issue.message);
+}
+
+export function createLimitFailure(limit: number, pluralNoun: string): Failure {
+  return createFailure(
+    "limit-reached",
+    `Earnback holds at most ${formatCount(limit)} ${pluralNoun}`,
+  );
+}

@@ -1,0 +1,58 @@
+import { addDays, type LocalDate } from "../dates";
+import { findHeldCard, listHeldCards, type CardPerk } from "../held-cards";
+import { getPerkPeriod } from "../perk-periods";
+import { getPeriodWindow } from "../periods";
+import { type PerkState } from "../schemas/wallet";
+import { type Wallet } from "../wallet";
+import { upsertPerkStates } from "./updates";
+
+function serializeSchedule({ card, perk }: CardPerk, today: LocalDate): string {
+  const { period, resetBasis } = perk.terms;
+  return period === "multiyear"
+    ? period
+    : JSON.stringify(getPeriodWindow({ period, resetBasis }, card, today));
+}
+
+function serializeValue({ perk }: CardPerk): string {
+  const { amount, monthAmounts, certificate, isRetired } = perk.terms;
+  return JSON.stringify([amount, monthAmounts, certificate?.useCount, isRetired]);
+}
+
+function getChangedState(
+  previous: CardPerk | undefined,
+  current: CardPerk,
+  today: LocalDate,
+): PerkState | undefined {
+  const state = { ...current.perk.state, termsChangedOn: today };
+  if (!previous) {
+    return state;
+  }
+  if (serializeSchedule(previous, today) !== serializeSchedule(current, today)) {
+    const period = getPerkPeriod(current.card, current.perk, today);
+    return state.autoClaim && period
+      ? { ...state, autoClaim: { ...state.autoClaim, nextOn: addDays(period.end, 1) } }
+      : state;
+  }
+  return serializeValue(previous) === serializeValue(current) ? undefined : state;
+}
+
+/**
+ * Dates each perk of `nextWallet` that is new, re-priced or rescheduled since `previousWallet`.
+ * Its earlier periods are then not reported as missed, and automatic claims on a rescheduled
+ * perk resume with its next period.
+ */
+export function recordTermChanges(
+  previousWallet: Wallet,
+  nextWallet: Wallet,
+  today: LocalDate,
+): Wallet {
+  const states = listHeldCards(nextWallet).flatMap((card) => {
+    const previousCard = findHeldCard(previousWallet, card.id);
+    return card.perks.flatMap((perk) => {
+      const previousPerk = previousCard?.perks.find(({ terms }) => terms.id === perk.terms.id);
+      const previous = previousCard && previousPerk && { card: previousCard, perk: previousPerk };
+      return getChangedState(previous, { card, perk }, today) ?? [];
+    });
+  });
+  return upsertPerkStates(nextWallet, states);
+}

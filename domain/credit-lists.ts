@@ -1,0 +1,68 @@
+import { addDays, compareDates, getLaterDate, type DateWindow, type LocalDate } from "./dates";
+import { isPerkTracked, listTrackedPerks, type HeldCard } from "./held-cards";
+import { getPerkPeriod, isMultiYear, listPerkPeriods, type PerkPeriod } from "./perk-periods";
+import { getFeeYear } from "./periods";
+import { type Claim } from "./schemas/wallet";
+import { type PerkKey, type Wallet } from "./wallet";
+
+/** Orders by deadline, then by full value, so that a claim does not move its row. */
+function compareByDeadline(first: PerkPeriod, second: PerkPeriod): number {
+  return compareDates(first.end, second.end) || second.amount - first.amount;
+}
+
+/** Lists the tracked, expiring periods that overlap `range`, used or not, soonest deadline first. */
+export function listTrackedPeriods(wallet: Wallet, range: DateWindow): PerkPeriod[] {
+  return listTrackedPerks(wallet)
+    .flatMap(({ card, perk }) => listPerkPeriods(card, perk, range))
+    .sort(compareByDeadline);
+}
+
+export function listCurrentPeriods(wallet: Wallet, today: LocalDate): PerkPeriod[] {
+  return listTrackedPeriods(wallet, { start: today, end: today });
+}
+
+/** Lists the current cycle of each tracked multi-year perk, used or not. */
+export function listMultiYearPeriods(wallet: Wallet, today: LocalDate): PerkPeriod[] {
+  return listTrackedPerks(wallet)
+    .filter(({ perk }) => isMultiYear(perk))
+    .flatMap(({ card, perk }) => getPerkPeriod(card, perk, today) ?? []);
+}
+
+function wasClosedOn(card: HeldCard, date: LocalDate): boolean {
+  return (card.closedSpans ?? []).some((span) => date >= span.closedOn && date < span.reopenedOn);
+}
+
+/** Lists the periods that ended in `range` with something left, latest deadline first. `range` must end before today. */
+export function listMissedPeriods(wallet: Wallet, range: DateWindow): PerkPeriod[] {
+  return listTrackedPerks(wallet)
+    .flatMap(({ card, perk }) => {
+      const trackedSince = getLaterDate(card.addedOn, perk.state.termsChangedOn);
+      return listPerkPeriods(card, perk, {
+        start: getLaterDate(range.start, trackedSince),
+        end: range.end,
+      });
+    })
+    .filter(
+      (period) => period.isOpen && period.end <= range.end && !wasClosedOn(period.card, period.end),
+    )
+    .sort(
+      (first, second) => compareDates(second.end, first.end) || second.remaining - first.remaining,
+    );
+}
+
+/** Lists this fee year's periods that ended, with something left, before `card` was added. */
+export function listCatchUpPeriods(card: HeldCard, today: LocalDate): PerkPeriod[] {
+  const range = { start: getFeeYear(card, today).start, end: addDays(card.addedOn, -1) };
+  return card.perks
+    .filter((perk) => isPerkTracked(card, perk))
+    .flatMap((perk) => listPerkPeriods(card, perk, range))
+    .filter((period) => period.isOpen && period.end <= range.end);
+}
+
+/** Lists a perk's claims, undone ones too, latest first. */
+export function listPerkHistory(wallet: Wallet, key: PerkKey): Claim[] {
+  return (wallet.claimsByCardId.get(key.userCardId) ?? [])
+    .filter((claim) => claim.perkId === key.perkId)
+    .reverse()
+    .sort((first, second) => compareDates(second.claimedOn, first.claimedOn));
+}

@@ -1,0 +1,67 @@
+import { addDays as addDaysToDate } from "date-fns/addDays";
+import { addMonths as addMonthsToDate } from "date-fns/addMonths";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { format } from "date-fns/format";
+import { formatISO } from "date-fns/formatISO";
+import { parseISO } from "date-fns/parseISO";
+
+/** A calendar date without a time zone, as `YYYY-MM-DD`. String order is date order. */
+export type LocalDate = string;
+
+/** A span of dates, both ends inclusive. */
+export interface DateWindow {
+  readonly start: LocalDate;
+  readonly end: LocalDate;
+}
+
+/** Returns the date of `instant` in the device's time zone. */
+export function toLocalDate(instant: Date): LocalDate {
+  return formatISO(instant, { representation: "date" });
+}
+
+export function addDays(date: LocalDate, dayCount: number): LocalDate {
+  return toLocalDate(addDaysToDate(parseISO(date), dayCount));
+}
+
+/** Adds `monthCount` months, clamping the day in shorter months. */
+export function addMonths(date: LocalDate, monthCount: number): LocalDate {
+  return toLocalDate(addMonthsToDate(parseISO(date), monthCount));
+}
+
+/** Returns 0 when `end` is `today`, and a negative count once it has passed. */
+export function countDaysLeft(today: LocalDate, end: LocalDate): number {
+  return differenceInCalendarDays(parseISO(end), parseISO(today));
+}
+
+export function isInWindow(date: LocalDate, window: DateWindow): boolean {
+  return date >= window.start && date <= window.end;
+}
+
+export function getLaterDate(date: LocalDate, other: LocalDate | undefined): LocalDate {
+  return other !== undefined && other > date ? other : date;
+}
+
+export function getEarlierDate(date: LocalDate, other: LocalDate | undefined): LocalDate {
+  return other !== undefined && other < date ? other : date;
+}
+
+export function compareDates(first: LocalDate, second: LocalDate): number {
+  if (first === second) {
+    return 0;
+  }
+  return first < second ? -1 : 1;
+}
+
+/** Formats `date` with a date-fns `pattern`. */
+export function formatDate(date: LocalDate, pattern: string): string {
+  return format(parseISO(date), pattern);
+}
+
+/** Formats `date` as "Sep 30", adding the year when it is not the year of `today`. */
+export function formatShortDate(date: LocalDate, today: LocalDate): string {
+  return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? "MMM d" : "MMM d, yyyy");
+}
+
+export function formatMonthName(date: LocalDate): string {
+  return formatDate(date, "MMMM");
+}

@@ -1,0 +1,180 @@
+import { groupBy, indexBy, memoizeByIdentity } from "./collections";
+import { compareDates } from "./dates";
+import { getReadOnlyCardIds } from "./free-tier";
+import { type CatalogCard, type CatalogPerk } from "./schemas/catalog";
+import {
+  type Claim,
+  type PerkState,
+  type Person,
+  type TrackingMode,
+  type UserCard,
+} from "./schemas/wallet";
+import { type PerkKey, type Wallet } from "./wallet";
+
+export interface HeldPerk {
+  readonly key: PerkKey;
+  /** The terms in force, with the user's corrections applied. */
+  readonly terms: CatalogPerk;
+  readonly defaultTerms: CatalogPerk;
+  readonly state: PerkState;
+  readonly trackingMode: TrackingMode;
+  readonly isCustom: boolean;
+  /** Claims that are not undone, latest `claimedOn` first. */
+  readonly activeClaims: readonly Claim[];
+}
+
+/** A user's card joined with its product, owner, perks and claims. Every rule reads this view. */
+export interface HeldCard extends UserCard {
+  readonly product: CatalogCard;
+  readonly owner: Person;
+  /** Unique among the owner's cards: "Amex Gold ··1005". */
+  readonly name: string;
+  /** Unique in the wallet: "Sam’s Amex Gold". */
+  readonly label: string;
+  /** Open, but past the free plan's limits. */
+  readonly isReadOnly: boolean;
+  /** Neither closed nor read-only, so it accepts claims and edits. */
+  readonly isEditable: boolean;
+  readonly perks: readonly HeldPerk[];
+}
+
+const NO_CLAIMS: Claim[] = [];
+
+const groupActiveClaims = memoizeByIdentity((claims: readonly Claim[]) => {
+  const claimsByPerkId = groupBy(
+    claims.filter((claim) => !claim.undone),
+    (claim) => claim.perkId,
+  );
+  for (const perkClaims of claimsByPerkId.values()) {
+    perkClaims.reverse().sort((first, second) => compareDates(second.claimedOn, first.claimedOn));
+  }
+  return claimsByPerkId;
+});
+
+export function createPerkState({ userCardId, perkId }: PerkKey): PerkState {
+  return { userCardId, perkId, enrolled: false, reminderOffsetDays: null };
+}
+
+/** Returns the product's name without any owner, nickname or digits. */
+export function getProductName(product: CatalogCard): string {
+  return product.shortName ?? product.name;
+}
+
+function applyCorrections(perk: CatalogPerk, state: PerkState, card: UserCard): CatalogPerk {
+  const followsAnniversary = card.resetsYearlyPerksOnAnniversary && perk.period === "annual";
+  const resetBasis =
+    state.resetBasisOverride ?? (followsAnniversary ? "anniversary" : perk.resetBasis);
+  if (state.amountOverride !== undefined) {
+    return { ...perk, resetBasis, amount: state.amountOverride, monthAmounts: undefined };
+  }
+  return resetBasis === perk.resetBasis ? perk : { ...perk, resetBasis };
+}
+
+const groupPerkStates = memoizeByIdentity((states: readonly PerkState[]) =>
+  groupBy(states, (state) => state.userCardId),
+);
+
+function joinPerks(wallet: Wallet, card: UserCard, product: CatalogCard): HeldPerk[] {
+  const states = groupPerkStates(wallet.perkStates).get(card.id) ?? [];
+  const statesByPerkId = indexBy(states, (state) => state.perkId);
+  const claimsByPerkId = groupActiveClaims(wallet.claimsByCardId.get(card.id) ?? NO_CLAIMS);
+  return [...product.perks, ...(card.customPerks ?? [])].map((perk, index) => {
+    const key = { userCardId: card.id, perkId: perk.id };
+    const state = statesByPerkId.get(perk.id) ?? createPerkState(key);
+    return {
+      key,
+      terms: applyCorrections(perk, state, card),
+      defaultTerms: perk,
+      state,
+      trackingMode: state.trackingMode ?? (perk.spendRequirement ? "ignored" : "manual"),
+      isCustom: index >= product.perks.length,
+      activeClaims: claimsByPerkId.get(perk.id) ?? NO_CLAIMS,
+    };
+  });
+}
+
+function getRequired<T>(recordsById: ReadonlyMap<string, T>, id: string): T {
+  const record = recordsById.get(id);
+  if (record === undefined) {
+    throw new Error(`The wallet references id=${id}, which it does not contain`);
+  }
+  return record;
+}
+
+/** Names each card, adding the last digits or an ordinal where one owner's cards read alike. */
+function assignCardNames(
+  cards: readonly UserCard[],
+  productsById: ReadonlyMap<string, CatalogCard>,
+): Map<string, string> {
+  const getBaseName = (card: UserCard): string =>
+    card.nickname || getProductName(getRequired(productsById, card.catalogCardId));
+  const namesById = new Map<string, string>();
+  for (const group of groupBy(cards, (card) => `${card.ownerId}\\${getBaseName(card)}`).values()) {
+    const cardsByDigits = groupBy(group, (card) => card.lastDigits);
+    for (const card of group) {
+      const digits = group.length > 1 && card.lastDigits ? ` ··${card.lastDigits}` : "";
+      const duplicates = cardsByDigits.get(card.lastDigits) ?? [];
+      const ordinal = duplicates.length > 1 ? ` (${duplicates.indexOf(card) + 1})` : "";
+      namesById.set(card.id, `${getBaseName(card)}${digits}${ordinal}`);
+    }
+  }
+  return namesById;
+}
+
+/** Lists every card, closed ones too, in the order they were added. */
+export const listHeldCards = memoizeByIdentity((wallet: Wallet): readonly HeldCard[] => {
+  const productsById = indexBy(wallet.cardSnapshots, ({ id }) => id);
+  const personsById = indexBy(wallet.persons, ({ id }) => id);
+  const namesById = assignCardNames(wallet.userCards, productsById);
+  const readOnlyIds = getReadOnlyCardIds(wallet);
+  return wallet.userCards.map((card) => {
+    const product = getRequired(productsById, card.catalogCardId);
+    const owner = getRequired(personsById, card.ownerId);
+    const name = getRequired(namesById, card.id);
+    const isReadOnly = readOnlyIds.has(card.id);
+    return {
+      ...card,
+      product,
+      owner,
+      name,
+      label: owner.isPrimary ? name : `${owner.name}’s ${name}`,
+      isReadOnly,
+      isEditable: !isReadOnly && !card.closedOn,
+      perks: joinPerks(wallet, card, product),
+    };
+  });
+});
+
+export function listOpenCards(wallet: Wallet): HeldCard[] {
+  return listHeldCards(wallet).filter((card) => !card.closedOn);
+}
+
+export function findHeldCard(wallet: Wallet, userCardId: string): HeldCard | undefined {
+  return listHeldCards(wallet).find(({ id }) => id === userCardId);
+}
+
+export interface CardPerk {
+  readonly card: HeldCard;
+  readonly perk: HeldPerk;
+}
+
+export function findCardPerk(wallet: Wallet, key: PerkKey): CardPerk | undefined {
+  const card = findHeldCard(wallet, key.userCardId);
+  const perk = card?.perks.find(({ terms }) => terms.id === key.perkId);
+  return card && perk && { card, perk };
+}
+
+/** Returns whether `perk` counts toward remaining, missed, reminders and recommendations. */
+export function isPerkTracked(card: HeldCard, perk: HeldPerk): boolean {
+  return !card.closedOn && perk.trackingMode !== "ignored" && !perk.terms.isRetired;
+}
+
+export function listTrackedPerks(wallet: Wallet): CardPerk[] {
+  return listHeldCards(wallet).flatMap((card) =>
+    card.perks.filter((perk) => isPerkTracked(card, perk)).map((perk) => ({ card, perk })),
+  );
+}
+
+export function needsEnrollment(perk: HeldPerk): boolean {
+  return perk.terms.requiresEnrollment && !perk.state.enrolled;
+}

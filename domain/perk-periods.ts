@@ -1,0 +1,135 @@
+import { sumBy } from "./collections";
+import {
+  addDays,
+  addMonths,
+  getEarlierDate,
+  getLaterDate,
+  type DateWindow,
+  type LocalDate,
+} from "./dates";
+import { type CardPerk, type HeldCard, type HeldPerk } from "./held-cards";
+import { type Cents } from "./money";
+import { listPeriodWindows } from "./periods";
+import { type CatalogPerk } from "./schemas/catalog";
+
+/** One period of one held perk, cut to the perk's start and end dates, with its balance. */
+export interface PerkPeriod extends CardPerk, DateWindow {
+  /** The period's full value. 0 for a certificate. */
+  readonly amount: Cents;
+  readonly claimed: Cents;
+  /** 0 for a certificate, which is counted in `remainingUseCount`. */
+  readonly remaining: Cents;
+  /** 0 for anything but a certificate. */
+  readonly remainingUseCount: number;
+  /** Whether any value or use is left. */
+  readonly isOpen: boolean;
+}
+
+function tallyClaims(perk: HeldPerk, window: DateWindow): { total: Cents; count: number } {
+  let total = 0;
+  let count = 0;
+  for (const claim of perk.activeClaims) {
+    if (claim.claimedOn < window.start) {
+      break;
+    }
+    if (claim.claimedOn <= window.end) {
+      total += claim.amount;
+      count += 1;
+    }
+  }
+  return { total, count };
+}
+
+/** Sums the claims of `perk` that are dated in `window` and not undone. */
+export function sumPerkClaims(perk: HeldPerk, window: DateWindow): Cents {
+  return tallyClaims(perk, window).total;
+}
+
+/** Sums the claims of `card` that are dated in `window` and not undone. */
+export function sumCardClaims(card: HeldCard, window: DateWindow): Cents {
+  return sumBy(card.perks, (perk) => sumPerkClaims(perk, window));
+}
+
+function clipToPerkDates(terms: CatalogPerk, window: DateWindow): DateWindow {
+  return {
+    start: getLaterDate(window.start, terms.startsOn),
+    end: getEarlierDate(window.end, terms.endsOn),
+  };
+}
+
+/** Returns the value of the whole period `window`, before any claim. */
+export function getPeriodAmount(terms: CatalogPerk, window: DateWindow): Cents {
+  return terms.certificate
+    ? 0
+    : (terms.monthAmounts?.[Number(window.start.slice(5, 7))] ?? terms.amount);
+}
+
+function createPerkPeriod(card: HeldCard, perk: HeldPerk, window: DateWindow): PerkPeriod {
+  const { start, end } = clipToPerkDates(perk.terms, window);
+  const amount = getPeriodAmount(perk.terms, window);
+  const { total, count } = tallyClaims(perk, window);
+  const remaining = Math.max(0, amount - total);
+  const remainingUseCount = Math.max(0, (perk.terms.certificate?.useCount ?? 0) - count);
+  const isOpen = remaining > 0 || remainingUseCount > 0;
+  return { card, perk, start, end, amount, claimed: total, remaining, remainingUseCount, isOpen };
+}
+
+/** Returns the running cycle of a multi-year perk, or the one that a claim on `date` would start. */
+function getMultiYearCycle(perk: HeldPerk, date: LocalDate): DateWindow {
+  const createCycle = (start: LocalDate): DateWindow => ({
+    start,
+    end: addDays(addMonths(start, perk.terms.periodMonths ?? 0), -1),
+  });
+  let cycle: DateWindow | undefined;
+  for (const { claimedOn } of [...perk.activeClaims].reverse()) {
+    if (claimedOn <= date && (!cycle || claimedOn > cycle.end)) {
+      cycle = createCycle(claimedOn);
+    }
+  }
+  return cycle && date <= cycle.end ? cycle : createCycle(date);
+}
+
+/** A multi-year perk never expires: the `end` of its period is the day before it returns. */
+export function isMultiYear(perk: HeldPerk): boolean {
+  return perk.terms.period === "multiyear";
+}
+
+/** Lists, in order, the expiring periods that overlap `range`. A multi-year perk has none. */
+export function listPerkPeriods(card: HeldCard, perk: HeldPerk, range: DateWindow): PerkPeriod[] {
+  const { period, resetBasis, isRetired } = perk.terms;
+  if (period === "multiyear" || isRetired) {
+    return [];
+  }
+  return listPeriodWindows({ period, resetBasis }, card, clipToPerkDates(perk.terms, range)).map(
+    (window) => createPerkPeriod(card, perk, window),
+  );
+}
+
+/** Returns the period that contains `date`, or undefined if the perk is not offered then. */
+export function getPerkPeriod(
+  card: HeldCard,
+  perk: HeldPerk,
+  date: LocalDate,
+): PerkPeriod | undefined {
+  const range = { start: date, end: date };
+  if (!isMultiYear(perk)) {
+    return listPerkPeriods(card, perk, range)[0];
+  }
+  const { start, end } = clipToPerkDates(perk.terms, range);
+  const isOffered = start <= end && !perk.terms.isRetired;
+  return isOffered ? createPerkPeriod(card, perk, getMultiYearCycle(perk, date)) : undefined;
+}
+
+/** Returns the one-tap amount: the lesser of the remaining amount and the per-use cap. */
+export function getDefaultClaimAmount(period: PerkPeriod): Cents {
+  return Math.min(period.remaining, period.perk.terms.maxPerUse ?? period.remaining);
+}
+
+/** Returns the first day of the next period, or undefined if the perk ends with this one. */
+export function getResetDate(period: PerkPeriod): LocalDate | undefined {
+  return period.end === period.perk.terms.endsOn ? undefined : addDays(period.end, 1);
+}
+
+export function sumRemaining(periods: readonly PerkPeriod[]): Cents {
+  return sumBy(periods, (period) => period.remaining);
+}

@@ -1,0 +1,44 @@
+import { addDays, type LocalDate } from "./dates";
+import { getFeeYearResult, getPaidFee, type FeeYearResult } from "./fees";
+import { isPerkTracked } from "./held-cards";
+import { type Cents } from "./money";
+import { listPerkPeriods, sumRemaining } from "./perk-periods";
+import { getFeeYear } from "./periods";
+import { type CardSummary } from "./wallet-summary";
+
+export interface RenewalOutlook {
+  readonly renewsOn: LocalDate;
+  /** The fee due on `renewsOn`. */
+  readonly nextFee: Cents;
+  /** What can still be claimed before `renewsOn`. */
+  readonly claimable: Cents;
+  /** Whether captured plus `claimable` covers this fee year's fee. */
+  readonly canCoverFee: boolean;
+  readonly hasUnusedCertificate: boolean;
+  /** Whether a verdict short of Keep can still become Keep in this fee year. */
+  readonly isVerdictProvisional: boolean;
+  /** Undefined unless the card was in the wallet, or has claims, in the previous fee year. */
+  readonly lastYear: FeeYearResult | undefined;
+}
+
+export function getRenewalOutlook(summary: CardSummary, today: LocalDate): RenewalOutlook {
+  const { card, feeYear } = summary;
+  const periods = card.perks
+    .filter((perk) => isPerkTracked(card, perk))
+    .flatMap((perk) => listPerkPeriods(card, perk, { start: today, end: feeYear.end }));
+  const claimable = sumRemaining(periods);
+  const canCoverFee = summary.captured + claimable >= summary.fee;
+  const hasUnusedCertificate = periods.some((period) => period.remainingUseCount > 0);
+  const renewsOn = addDays(feeYear.end, 1);
+  const lastYear = getFeeYearResult(card, getFeeYear(card, addDays(feeYear.start, -1)));
+  const wasLastYearTracked = card.addedOn < feeYear.start || lastYear.captured > 0;
+  return {
+    renewsOn,
+    nextFee: getPaidFee(card, getFeeYear(card, renewsOn)),
+    claimable,
+    canCoverFee,
+    hasUnusedCertificate,
+    isVerdictProvisional: summary.verdict !== "keep" && (canCoverFee || hasUnusedCertificate),
+    lastYear: wasLastYearTracked ? lastYear : undefined,
+  };
+}

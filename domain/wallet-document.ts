@@ -1,0 +1,136 @@
+import * as z from "zod";
+
+import { groupBy } from "./collections";
+import { getEarlierDate, getLaterDate, toLocalDate } from "./dates";
+import { findExceededLimit, findInconsistency } from "./document-checks";
+import { listHeldCards, type HeldCard } from "./held-cards";
+import { getPerkPeriod } from "./perk-periods";
+import { createFailure, createSuccess, type Failure, type Result } from "./result";
+import { type CatalogCard } from "./schemas/catalog";
+import {
+  SCHEMA_VERSION,
+  walletDocumentSchema,
+  type Claim,
+  type WalletDocument,
+} from "./schemas/wallet";
+import { type Wallet } from "./wallet";
+
+type DocumentClaim = WalletDocument["claims"][number];
+
+const versionSchema = z.object({ schemaVersion: z.int().min(1) });
+
+const SECTION_NAMES: Record<string, string> = {
+  persons: "people",
+  userCards: "cards",
+  cardSnapshots: "card descriptions",
+  perkStates: "credit settings",
+  signupBonuses: "sign-up bonuses",
+  pointValuations: "point values",
+};
+
+export function createDamageFailure(cause: string): Failure {
+  return createFailure("damaged-data", `This backup is damaged: ${cause}.`);
+}
+
+export const NOT_A_BACKUP = createFailure("not-a-backup", "This file isn’t an Earnback backup.");
+
+function describeInvalidPath([section, index, field]: readonly PropertyKey[]): string {
+  const sectionName = SECTION_NAMES[String(section)] ?? String(section);
+  return typeof index === "number" && field !== undefined
+    ? `entry ${index + 1} of its ${sectionName} has no valid “${String(field)}”`
+    : `its ${sectionName} can’t be read`;
+}
+
+function hasClaimDate(claim: DocumentClaim): claim is Claim {
+  return claim.claimedOn !== undefined;
+}
+
+/** Dates a claim without `claimedOn` by `claimedAt`, clamped into the period of `periodStart`. */
+function inferClaimDate(claim: DocumentClaim, card: HeldCard): Claim {
+  const perk = card.perks.find(({ terms }) => terms.id === claim.perkId);
+  const periodEnd = perk && getPerkPeriod(card, perk, claim.periodStart)?.end;
+  const enteredOn = toLocalDate(new Date(claim.claimedAt));
+  return {
+    ...claim,
+    claimedOn: getEarlierDate(getLaterDate(enteredOn, claim.periodStart), periodEnd),
+  };
+}
+
+function buildWallet(document: WalletDocument, cardSnapshots: CatalogCard[]): Wallet {
+  const { persons, perkStates, signupBonuses, pointValuations, settings } = document;
+  const userCards = document.userCards.map((card) => ({
+    ...card,
+    addedOn: card.addedOn ?? toLocalDate(new Date(card.createdAt)),
+  }));
+  const wallet = {
+    persons,
+    userCards,
+    cardSnapshots,
+    perkStates,
+    claimsByCardId: new Map(),
+    signupBonuses,
+    pointValuations,
+    settings,
+  };
+  const documentClaims = groupBy(document.claims, (claim) => claim.userCardId);
+  const claimsByCardId = new Map<string, Claim[]>();
+  for (const card of listHeldCards(wallet)) {
+    const claims = documentClaims
+      .get(card.id)
+      ?.map((claim) => (hasClaimDate(claim) ? claim : inferClaimDate(claim, card)));
+    if (claims) {
+      claimsByCardId.set(card.id, claims);
+    }
+  }
+  return { ...wallet, claimsByCardId };
+}
+
+/** Lists the products of the held cards: the document's snapshots, then entries of `catalog`. */
+function collectSnapshots(
+  { userCards, cardSnapshots = [] }: WalletDocument,
+  catalog: readonly CatalogCard[],
+): CatalogCard[] {
+  const heldIds = new Set(userCards.map((card) => card.catalogCardId));
+  const snapshotIds = new Set(cardSnapshots.map(({ id }) => id));
+  return [...cardSnapshots, ...catalog.filter(({ id }) => !snapshotIds.has(id))].filter(({ id }) =>
+    heldIds.has(id),
+  );
+}
+
+/** Validates the version, shape, limits and references of parsed `json` and builds its wallet. */
+export function decodeWallet(json: unknown, catalog: readonly CatalogCard[]): Result<Wallet> {
+  const version = versionSchema.safeParse(json);
+  if (!version.success) {
+    return NOT_A_BACKUP;
+  }
+  if (version.data.schemaVersion > SCHEMA_VERSION) {
+    return createFailure(
+      "newer-version",
+      "This backup is from a newer version of Earnback. Update the app, then try again.",
+    );
+  }
+  const { data: document, error } = walletDocumentSchema.safeParse(json);
+  if (!document) {
+    return createDamageFailure(describeInvalidPath(error.issues[0]?.path ?? []));
+  }
+  const exceededLimit = findExceededLimit(document);
+  if (exceededLimit) {
+    return createFailure("too-large", `This backup is too large: it has ${exceededLimit}.`);
+  }
+  const cardSnapshots = collectSnapshots(document, catalog);
+  const inconsistency = findInconsistency({ ...document, cardSnapshots });
+  return inconsistency
+    ? createDamageFailure(inconsistency)
+    : createSuccess(buildWallet(document, cardSnapshots));
+}
+
+export function encodeWallet({
+  claimsByCardId,
+  ...records
+}: Wallet): z.input<typeof walletDocumentSchema> {
+  return walletDocumentSchema.encode({
+    ...records,
+    schemaVersion: SCHEMA_VERSION,
+    claims: [...claimsByCardId.values()].flat(),
+  });
+}

@@ -1,0 +1,101 @@
+import { sumBy } from "./collections";
+import { getEarlierDate, type DateWindow, type LocalDate } from "./dates";
+import { getFeeYearResult, type FeeYearResult } from "./fees";
+import { isPerkTracked, listHeldCards, type HeldCard, type HeldPerk } from "./held-cards";
+import { type Cents } from "./money";
+import {
+  getPerkPeriod,
+  listPerkPeriods,
+  sumCardClaims,
+  sumRemaining,
+  type PerkPeriod,
+} from "./perk-periods";
+import { getCalendarWindow, getFeeYear } from "./periods";
+import { type Wallet } from "./wallet";
+
+export interface Total {
+  readonly claimed: Cents;
+  readonly remaining: Cents;
+}
+
+export interface Totals {
+  readonly month: Total;
+  readonly quarter: Total;
+  readonly year: Total;
+}
+
+export interface PerkSummary {
+  readonly id: string;
+  /** 0 when the perk is not tracked or not offered today. */
+  readonly remaining: Cents;
+  readonly perk: HeldPerk;
+  /** Undefined when the perk is not offered today. */
+  readonly period: PerkPeriod | undefined;
+}
+
+/** A card's current fee year; for a closed card, the fee year in which it was closed. */
+export interface CardSummary extends FeeYearResult {
+  readonly id: string;
+  readonly card: HeldCard;
+  /** False once a closed card's last fee year has ended. */
+  readonly countsInNet: boolean;
+  readonly perks: readonly PerkSummary[];
+}
+
+export interface WalletSummary {
+  readonly totals: Totals;
+  readonly cards: readonly CardSummary[];
+}
+
+export function summarizeCard(card: HeldCard, today: LocalDate): CardSummary {
+  const feeYear = getFeeYear(card, getEarlierDate(today, card.closedOn));
+  const perks = card.perks.map((perk) => {
+    const period = getPerkPeriod(card, perk, today);
+    const remaining = period && isPerkTracked(card, perk) ? period.remaining : 0;
+    return { id: perk.terms.id, remaining, perk, period };
+  });
+  return {
+    ...getFeeYearResult(card, feeYear),
+    id: card.id,
+    card,
+    countsInNet: today <= feeYear.end,
+    perks,
+  };
+}
+
+function calculateTotals(cards: readonly HeldCard[], today: LocalDate): Totals {
+  const year = getCalendarWindow("annual", today);
+  const restOfYear = { start: today, end: year.end };
+  const periods = cards.flatMap((card) =>
+    card.perks.flatMap((perk) =>
+      isPerkTracked(card, perk) ? listPerkPeriods(card, perk, restOfYear) : [],
+    ),
+  );
+  const sumClaimed = (window: DateWindow): Cents =>
+    sumBy(cards, (card) => sumCardClaims(card, window));
+  const calculateExpiringTotal = (window: DateWindow): Total => ({
+    claimed: sumClaimed(window),
+    remaining: sumRemaining(periods.filter(({ end }) => end <= window.end)),
+  });
+  return {
+    month: calculateExpiringTotal(getCalendarWindow("monthly", today)),
+    quarter: calculateExpiringTotal(getCalendarWindow("quarterly", today)),
+    year: {
+      claimed: sumClaimed(year),
+      remaining: sumRemaining(
+        periods.filter(({ start, end }) => start <= today || end <= year.end),
+      ),
+    },
+  };
+}
+
+export function summarizeCards(cards: readonly HeldCard[], today: LocalDate): WalletSummary {
+  return {
+    totals: calculateTotals(cards, today),
+    cards: cards.map((card) => summarizeCard(card, today)),
+  };
+}
+
+export function summarizeWallet(wallet: Wallet, today: LocalDate): WalletSummary {
+  return summarizeCards(listHeldCards(wallet), today);
+}
