@@ -1,4 +1,12 @@
 import { expo } from "../app.json";
 import publisher from "./example-publisher.json";
 
-export default { ...expo, platforms: [...expo.platforms, "web"], extra: { publisher } };
+// Native projects are generated from the repository root, so this project omits the native
+// settings, whose asset and plugin paths are relative to that directory.
+const { android, icon, ios, plugins, ...sharedConfig } = expo;
+
+export default {
+  ...sharedConfig,
+  platforms: [...expo.platforms, "web"],
+  extra: { publisher },
+};
