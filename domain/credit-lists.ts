@@ -1,7 +1,7 @@
 import { addDays, compareDates, getLaterDate, type DateWindow, type LocalDate } from "./dates";
 import { isPerkTracked, listTrackedPerks, type HeldCard } from "./held-cards";
-import { getPerkPeriod, isMultiYear, listPerkPeriods, type PerkPeriod } from "./perk-periods";
 import { getFeeYear } from "./periods";
+import { getPerkPeriod, isMultiYear, listPerkPeriods, type PerkPeriod } from "./perk-periods";
 import { type Claim } from "./schemas/wallet";
 import { type PerkKey, type Wallet } from "./wallet";
 

@@ -51,13 +51,18 @@ const groupActiveClaims = memoizeByIdentity((claims: readonly Claim[]) => {
   return claimsByPerkId;
 });
 
-export function createPerkState({ userCardId, perkId }: PerkKey): PerkState {
+function createPerkState({ userCardId, perkId }: PerkKey): PerkState {
   return { userCardId, perkId, enrolled: false, reminderOffsetDays: null };
 }
 
 /** Returns the product's name without any owner, nickname or digits. */
 export function getProductName(product: CatalogCard): string {
   return product.shortName ?? product.name;
+}
+
+/** Returns whether only some holders have `perk`, so that it starts as ignored. */
+export function isConditional(perk: CatalogPerk): boolean {
+  return Boolean(perk.spendRequirement ?? perk.eligibility);
 }
 
 function applyCorrections(perk: CatalogPerk, state: PerkState, card: UserCard): CatalogPerk {
@@ -86,7 +91,7 @@ function joinPerks(wallet: Wallet, card: UserCard, product: CatalogCard): HeldPe
       terms: applyCorrections(perk, state, card),
       defaultTerms: perk,
       state,
-      trackingMode: state.trackingMode ?? (perk.spendRequirement ? "ignored" : "manual"),
+      trackingMode: state.trackingMode ?? (isConditional(perk) ? "ignored" : "manual"),
       isCustom: index >= product.perks.length,
       activeClaims: claimsByPerkId.get(perk.id) ?? NO_CLAIMS,
     };

@@ -50,6 +50,11 @@ export function sumCardClaims(card: HeldCard, window: DateWindow): Cents {
   return sumBy(card.perks, (perk) => sumPerkClaims(perk, window));
 }
 
+export function isOfferedOn(terms: CatalogPerk, date: LocalDate): boolean {
+  const { isRetired, startsOn = date, endsOn = date } = terms;
+  return !isRetired && startsOn <= date && date <= endsOn;
+}
+
 function clipToPerkDates(terms: CatalogPerk, window: DateWindow): DateWindow {
   return {
     start: getLaterDate(window.start, terms.startsOn),
@@ -111,13 +116,12 @@ export function getPerkPeriod(
   perk: HeldPerk,
   date: LocalDate,
 ): PerkPeriod | undefined {
-  const range = { start: date, end: date };
   if (!isMultiYear(perk)) {
-    return listPerkPeriods(card, perk, range)[0];
+    return listPerkPeriods(card, perk, { start: date, end: date })[0];
   }
-  const { start, end } = clipToPerkDates(perk.terms, range);
-  const isOffered = start <= end && !perk.terms.isRetired;
-  return isOffered ? createPerkPeriod(card, perk, getMultiYearCycle(perk, date)) : undefined;
+  return isOfferedOn(perk.terms, date)
+    ? createPerkPeriod(card, perk, getMultiYearCycle(perk, date))
+    : undefined;
 }
 
 /** Returns the one-tap amount: the lesser of the remaining amount and the per-use cap. */

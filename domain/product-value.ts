@@ -1,16 +1,14 @@
 import { sumBy } from "./collections";
 import { type LocalDate } from "./dates";
+import { isConditional } from "./held-cards";
 import { type Cents } from "./money";
-import { getPeriodAmount } from "./perk-periods";
 import { getCalendarWindow, listPeriodWindows } from "./periods";
+import { getPeriodAmount, isOfferedOn } from "./perk-periods";
 import { type CatalogCard, type CatalogPerk } from "./schemas/catalog";
 
-/** Lists the perks that every holder of `product` has on `date`, with no spend to unlock. */
+/** Lists the perks that every holder of `product` has on `date`. */
 export function listStandardPerks(product: CatalogCard, date: LocalDate): CatalogPerk[] {
-  return product.perks.filter(
-    ({ spendRequirement, isRetired, startsOn = date, endsOn = date }) =>
-      !spendRequirement && !isRetired && startsOn <= date && date <= endsOn,
-  );
+  return product.perks.filter((perk) => !isConditional(perk) && isOfferedOn(perk, date));
 }
 
 /** Returns what the standard, recurring credits of `product` are worth over a full year. */

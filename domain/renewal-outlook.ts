@@ -2,8 +2,8 @@ import { addDays, type LocalDate } from "./dates";
 import { getFeeYearResult, getPaidFee, type FeeYearResult } from "./fees";
 import { isPerkTracked } from "./held-cards";
 import { type Cents } from "./money";
-import { listPerkPeriods, sumRemaining } from "./perk-periods";
 import { getFeeYear } from "./periods";
+import { listPerkPeriods, sumRemaining } from "./perk-periods";
 import { type CardSummary } from "./wallet-summary";
 
 export interface RenewalOutlook {

@@ -3,6 +3,7 @@ import { getEarlierDate, type DateWindow, type LocalDate } from "./dates";
 import { getFeeYearResult, type FeeYearResult } from "./fees";
 import { isPerkTracked, listHeldCards, type HeldCard, type HeldPerk } from "./held-cards";
 import { type Cents } from "./money";
+import { getCalendarWindow, getFeeYear } from "./periods";
 import {
   getPerkPeriod,
   listPerkPeriods,
@@ -10,7 +11,6 @@ import {
   sumRemaining,
   type PerkPeriod,
 } from "./perk-periods";
-import { getCalendarWindow, getFeeYear } from "./periods";
 import { type Wallet } from "./wallet";
 
 export interface Total {

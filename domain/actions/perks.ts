@@ -1,5 +1,6 @@
 import { getLaterDate } from "../dates";
 import { isPremium } from "../free-tier";
+import { isConditional } from "../held-cards";
 import { type Cents } from "../money";
 import { isMultiYear } from "../perk-periods";
 import { createFailure, mapResult, type Result } from "../result";
@@ -44,7 +45,7 @@ export function setTrackingMode(
   }
   const { perk } = found.value;
   const changes: Partial<PerkState> = { trackingMode: input.mode };
-  if (perk.terms.spendRequirement && perk.trackingMode === "ignored") {
+  if (isConditional(perk.terms) && perk.trackingMode === "ignored") {
     // The perk was locked until now, so its earlier periods were not missed.
     changes.termsChangedOn = context.today;
   }

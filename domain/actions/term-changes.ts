@@ -1,7 +1,7 @@
 import { addDays, type LocalDate } from "../dates";
 import { findHeldCard, listHeldCards, type CardPerk } from "../held-cards";
-import { getPerkPeriod } from "../perk-periods";
 import { getPeriodWindow } from "../periods";
+import { getPerkPeriod } from "../perk-periods";
 import { type PerkState } from "../schemas/wallet";
 import { type Wallet } from "../wallet";
 import { upsertPerkStates } from "./updates";

@@ -70,6 +70,8 @@ export const perkSchema = z
     minimumPurchase: moneySchema.optional(),
     /** Card spend that unlocks the perk. Such a perk is ignored until the user tracks it. */
     spendRequirement: moneySchema.optional(),
+    /** Names the accounts that get the perk. Such a perk is ignored until the user tracks it. */
+    eligibility: nameSchema.optional(),
     /** Present on free nights, companion fares and anniversary points. */
     certificate: z
       .object({ useCount: z.int().min(1).max(99), points: pointsSchema.optional() })
