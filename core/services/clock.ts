@@ -1,0 +1,5 @@
+export interface Clock {
+  getNow(): Date;
+  /** Returns an IANA name, such as "America/Los_Angeles". */
+  getTimeZone(): string;
+}

@@ -1,0 +1,3 @@
+export interface WidgetPublisher {
+  publishSnapshot(snapshot: object): Promise<void>;
+}
