@@ -1,0 +1,46 @@
+import { Theme } from "@tamagui/core";
+import { type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { Icon } from "@/shared/components/icon";
+import { ProgressBar } from "@/shared/components/progress-bar";
+import { Column, Row } from "@/shared/components/stack";
+
+import { FaceGradient } from "./card-face";
+
+const FACES = [
+  { faceColor: "navy", transform: [{ translateX: -34 }, { translateY: -2 }, { rotate: "-14deg" }] },
+  { faceColor: "platinum", transform: [{ translateY: -14 }, { rotate: "-3deg" }] },
+  { faceColor: "gold", transform: [{ translateX: 38 }, { translateY: 6 }, { rotate: "9deg" }] },
+] as const;
+
+/** Three overlapping cards, as decoration. */
+export function CardIllustration(): ReactElement {
+  return (
+    <Theme name="hero">
+      <Column aria-hidden height={196} alignItems="center" justifyContent="center">
+        {FACES.map(({ faceColor, transform }) => (
+          <FaceGradient key={faceColor} faceColor={faceColor} style={[styles.face, { transform }]}>
+            <Row justifyContent="space-between" marginTop={6}>
+              <Icon name="integrated-circuit-chip" size={32} />
+              <Icon name="contactless-payment" size={26} />
+            </Row>
+            <ProgressBar value={7} max={10} height={5} color="text" />
+          </FaceGradient>
+        ))}
+      </Column>
+    </Theme>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: {
+    position: "absolute",
+    width: 206,
+    height: 130,
+    padding: 16,
+    justifyContent: "space-between",
+    borderRadius: 16,
+    boxShadow: "0 8px 20px rgba(6,22,36,0.28)",
+  },
+});

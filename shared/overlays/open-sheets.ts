@@ -1,0 +1,13 @@
+import { create } from "zustand";
+
+const useOpenSheetStore = create(() => ({ sheetCount: 0 }));
+
+/** Counts a sheet as open until the returned function is called. */
+export function registerOpenSheet(): () => void {
+  useOpenSheetStore.setState(({ sheetCount }) => ({ sheetCount: sheetCount + 1 }));
+  return () => useOpenSheetStore.setState(({ sheetCount }) => ({ sheetCount: sheetCount - 1 }));
+}
+
+export function useIsSheetOpen(): boolean {
+  return useOpenSheetStore(({ sheetCount }) => sheetCount > 0);
+}

@@ -1,0 +1,31 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { type PaywallReason } from "@/core/navigation/routes";
+import { useIsPremium } from "@/core/store/hooks";
+
+/** Route params must be serializable, so the action that the Paywall interrupted is kept here. */
+let interruptedAction: (() => void) | undefined;
+
+/** Returns and forgets the action that the Paywall interrupted. */
+export function takeInterruptedAction(): (() => void) | undefined {
+  const action = interruptedAction;
+  interruptedAction = undefined;
+  return action;
+}
+
+/**
+ * The one way to a premium feature. The returned function runs `action` for a premium user;
+ * otherwise it opens the Paywall, which runs `action` after a purchase.
+ */
+export function useRequirePremium(): (reason: PaywallReason, action?: () => void) => void {
+  const navigation = useNavigation();
+  const isPremium = useIsPremium();
+  return (reason, action) => {
+    if (isPremium) {
+      action?.();
+    } else {
+      interruptedAction = action;
+      navigation.navigate("Paywall", reason);
+    }
+  };
+}

@@ -1,0 +1,36 @@
+import { TamaguiProvider } from "@tamagui/core";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { useEffect, type ReactElement, type ReactNode } from "react";
+import { Appearance, useColorScheme } from "react-native";
+
+import { DARK_COLORS, LIGHT_COLORS } from "@/config/design-tokens";
+import { tamaguiConfig } from "@/config/tamagui-theme";
+import { type Settings } from "@/domain/schemas/wallet";
+
+interface ThemeProviderProps {
+  readonly appearance?: Settings["appearance"];
+  readonly children: ReactNode;
+}
+
+export function ThemeProvider({
+  appearance = "system",
+  children,
+}: ThemeProviderProps): ReactElement {
+  const systemScheme = useColorScheme();
+  const isDark = (appearance === "system" ? systemScheme : appearance) === "dark";
+
+  useEffect(() => {
+    // Keeps the keyboard, pickers and share sheet in the same appearance as the app.
+    Appearance.setColorScheme(appearance === "system" ? "unspecified" : appearance);
+  }, [appearance]);
+
+  useEffect(() => {
+    void setBackgroundColorAsync((isDark ? DARK_COLORS : LIGHT_COLORS).background);
+  }, [isDark]);
+
+  return (
+    <TamaguiProvider config={tamaguiConfig} defaultTheme={isDark ? "dark" : "light"}>
+      {children}
+    </TamaguiProvider>
+  );
+}
