@@ -1,0 +1,33 @@
+import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import { useThemeName } from "@tamagui/core";
+import { StatusBar } from "expo-status-bar";
+import { type ReactElement, type ReactNode } from "react";
+
+import { Column } from "@/shared/components/stack";
+import { ToastHost } from "@/shared/feedback/toast-host";
+import { type Toast } from "@/shared/feedback/toast-store";
+import { ConfirmationHost } from "@/shared/overlays/confirmation";
+import { useIsSheetOpen } from "@/shared/overlays/open-sheets";
+
+interface OverlayProviderProps {
+  readonly persistentToast?: Toast;
+  readonly children: ReactNode;
+}
+
+/** Draws sheets, toasts and confirmations above `children`, in that order. */
+export function OverlayProvider({ persistentToast, children }: OverlayProviderProps): ReactElement {
+  const isDark = useThemeName() === "dark";
+  const isSheetOpen = useIsSheetOpen();
+  return (
+    <Column flex={1} overflow="hidden" backgroundColor="$background">
+      <StatusBar style={isDark ? "light" : "dark"} />
+      <BottomSheetModalProvider>
+        <Column flex={1} aria-hidden={isSheetOpen}>
+          {children}
+        </Column>
+      </BottomSheetModalProvider>
+      <ToastHost persistentToast={persistentToast} />
+      <ConfirmationHost />
+    </Column>
+  );
+}

@@ -1,0 +1,12 @@
+import { type ReactElement } from "react";
+
+import { StackHeader } from "@/shared/layout/headers";
+import { Screen } from "@/shared/layout/screen";
+
+export function CustomCardScreen(): ReactElement {
+  return (
+    <Screen>
+      <StackHeader title="CustomCard" />
+    </Screen>
+  );
+}

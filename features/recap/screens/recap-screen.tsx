@@ -1,0 +1,12 @@
+import { type ReactElement } from "react";
+
+import { StackHeader } from "@/shared/layout/headers";
+import { Screen } from "@/shared/layout/screen";
+
+export function RecapScreen(): ReactElement {
+  return (
+    <Screen>
+      <StackHeader title="Recap" />
+    </Screen>
+  );
+}

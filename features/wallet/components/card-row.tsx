@@ -1,0 +1,81 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement } from "react";
+
+import { addDays, formatDate, formatMonthName } from "@/domain/dates";
+import { formatMoney } from "@/domain/money";
+import { type CardSummary } from "@/domain/wallet-summary";
+import { CardThumbnail } from "@/shared/cards/card-face";
+import { ProgressBar } from "@/shared/components/progress-bar";
+import { Column, Row } from "@/shared/components/stack";
+import { Span, Text } from "@/shared/components/text";
+import { Touchable } from "@/shared/components/touchable";
+
+function describeProgress({ card, fee, net }: CardSummary): string {
+  if (fee === 0) {
+    return "No annual fee";
+  }
+  if (net >= 0) {
+    return "Fee covered";
+  }
+  return `${formatMoney(-net)} ${card.closedOn ? "short" : "to break even"}`;
+}
+
+function describeStatus({ card, fee, feeYear }: CardSummary): string | undefined {
+  if (card.closedOn) {
+    return `closed ${formatDate(card.closedOn, "MMM d, yyyy")}`;
+  }
+  if (card.isReadOnly) {
+    return "read-only";
+  }
+  return card.anniversaryMonth && fee > 0
+    ? `renews in ${formatMonthName(addDays(feeYear.end, 1))}`
+    : undefined;
+}
+
+export function CardRow({ summary }: { readonly summary: CardSummary }): ReactElement {
+  const navigation = useNavigation();
+  const { card, captured, fee } = summary;
+  const isCovered = fee > 0 && summary.verdict === "keep";
+  const progress = describeProgress(summary);
+  const status = describeStatus(summary);
+  const spokenParts = [
+    card.label,
+    `${formatMoney(captured)} captured of ${formatMoney(fee)} fee`,
+    progress,
+    status,
+  ];
+  return (
+    <Touchable
+      aria-label={spokenParts.filter(Boolean).join(", ")}
+      onPress={() => navigation.navigate("CardDetail", { userCardId: card.id })}
+    >
+      <Row gap={12} paddingHorizontal={14} paddingVertical={12}>
+        <CardThumbnail faceColor={card.product.faceColor} />
+        <Column flex={1} gap={5}>
+          <Row columnGap={8} flexWrap="wrap" justifyContent="space-between">
+            <Text variant="label" flexShrink={1}>
+              {card.name}
+            </Text>
+            <Text variant="money" fontSize={14}>
+              {formatMoney(captured)}
+              {fee > 0 && <Span color="$muted"> / {formatMoney(fee)}</Span>}
+            </Text>
+          </Row>
+          {fee > 0 && (
+            <ProgressBar value={captured} max={fee} color={isCovered ? "success" : "primary"} />
+          )}
+          <Text variant="footnote">
+            {isCovered ? (
+              <Span fontFamily="$semibold" color="$success">
+                {progress}
+              </Span>
+            ) : (
+              progress
+            )}
+            {status && ` · ${status}`}
+          </Text>
+        </Column>
+      </Row>
+    </Touchable>
+  );
+}
