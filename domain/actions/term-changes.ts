@@ -6,16 +6,17 @@ import { type PerkState } from "../schemas/wallet";
 import { type Wallet } from "../wallet";
 import { upsertPerkStates } from "./updates";
 
+/** Covers the whole period and its end after any cut, so that a moved end date counts too. */
 function serializeSchedule({ card, perk }: CardPerk, today: LocalDate): string {
   const { period, resetBasis } = perk.terms;
-  return period === "multiyear"
-    ? period
-    : JSON.stringify(getPeriodWindow({ period, resetBasis }, card, today));
+  const window =
+    period === "multiyear" ? null : getPeriodWindow({ period, resetBasis }, card, today);
+  return JSON.stringify([window, getPerkPeriod(card, perk, today)?.end]);
 }
 
 function serializeValue({ perk }: CardPerk): string {
-  const { amount, monthAmounts, certificate, isRetired } = perk.terms;
-  return JSON.stringify([amount, monthAmounts, certificate?.useCount, isRetired]);
+  const { amount, monthAmounts, certificate } = perk.terms;
+  return JSON.stringify([amount, monthAmounts, certificate?.useCount]);
 }
 
 function getChangedState(

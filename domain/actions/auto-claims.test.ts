@@ -1,0 +1,118 @@
+import { createContext, unwrapResult } from "@/dev/samples/builders";
+import { summarizeFirstCard } from "@/test/queries";
+import { addClaims, applyAction, createPerk, createTestWallet, PERK_KEY } from "@/test/wallets";
+
+import { applyAutoClaims } from "./auto-claims";
+import { closeCard, editCard, reopenCard } from "./cards";
+import { undoClaim } from "./claims";
+import { setTrackingMode } from "./perks";
+import { updateSettings } from "./settings";
+
+const perks = [createPerk({ amount: 2500 })];
+const enableAuto = (wallet, input) =>
+  applyAction(wallet, setTrackingMode, {
+    ...PERK_KEY,
+    mode: "auto",
+    amount: 2500,
+    today: "2027-01-09",
+    ...input,
+  });
+const launchOn = (wallet, today) => applyAutoClaims(wallet, createContext(today));
+const listClaims = (wallet, userCardId = "card-1") => wallet.claimsByCardId.get(userCardId);
+const listClaimDates = (wallet) => listClaims(wallet).map(({ claimedOn }) => claimedOn);
+
+const januaryWallet = enableAuto(createTestWallet({ perks }));
+const aprilWallet = launchOn(januaryWallet, "2027-04-10");
+
+it("catches up to $100 from January 9 to April 10", () => {
+  expect(summarizeFirstCard(aprilWallet, "2027-04-10").captured).toBe(10_000);
+});
+
+it("dates each claim at the later of the period's start and the day it was switched on", () => {
+  expect(listClaimDates(aprilWallet)).toEqual([
+    "2027-01-09",
+    "2027-02-01",
+    "2027-03-01",
+    "2027-04-01",
+  ]);
+});
+
+it.each(["2027-04-10", "2027-03-31"])("adds nothing on another launch on %s", (today) => {
+  expect(launchOn(aprilWallet, today)).toBe(aprilWallet);
+});
+
+it("leaves an undone claim undone", () => {
+  const wallet = applyAction(aprilWallet, undoClaim, {
+    userCardId: "card-1",
+    claimId: listClaims(aprilWallet)[2].id,
+  });
+  expect(summarizeFirstCard(launchOn(wallet, "2027-04-11"), "2027-04-11").captured).toBe(7500);
+});
+
+it("does not repeat a period when switched off and on again", () => {
+  const wallet = applyAction(
+    enableAuto(createTestWallet({ perks }), { amount: 1000 }),
+    setTrackingMode,
+    { ...PERK_KEY, mode: "manual" },
+  );
+  expect(listClaims(enableAuto(wallet, { today: "2027-01-20" }))).toHaveLength(1);
+});
+
+it("skips the periods in which it was switched off", () => {
+  const wallet = applyAction(januaryWallet, setTrackingMode, { ...PERK_KEY, mode: "manual" });
+  expect(listClaimDates(enableAuto(wallet, { today: "2027-04-20" }))).toEqual([
+    "2027-01-09",
+    "2027-04-20",
+  ]);
+});
+
+it("never exceeds the remaining amount", () => {
+  const wallet = enableAuto(
+    addClaims(createTestWallet({ perks }), { amount: 2000, claimedOn: "2027-01-02" }),
+  );
+  expect(listClaims(wallet)[1].amount).toBe(500);
+});
+
+it("resumes with the next period after an edit moves the periods", () => {
+  const wallet = enableAuto(
+    createTestWallet({
+      perks: [createPerk({ amount: 9000, period: "annual", resetBasis: "anniversary" })],
+    }),
+  );
+  const editedWallet = applyAction(wallet, editCard, {
+    userCardId: "card-1",
+    details: { anniversaryMonth: 3 },
+    today: "2027-04-10",
+  });
+  expect(listClaimDates(launchOn(editedWallet, "2028-03-05"))).toEqual([
+    "2027-01-09",
+    "2028-03-01",
+  ]);
+});
+
+it("does not run on a closed card", () => {
+  const wallet = applyAction(januaryWallet, closeCard, {
+    userCardId: "card-1",
+    today: "2027-01-20",
+  });
+  expect(listClaims(launchOn(wallet, "2027-04-10"))).toHaveLength(1);
+});
+
+it("skips the periods in which a reopened card was closed", () => {
+  const wallet = applyAction(januaryWallet, closeCard, {
+    userCardId: "card-1",
+    today: "2027-01-20",
+  });
+  expect(
+    listClaimDates(applyAction(wallet, reopenCard, { userCardId: "card-1", today: "2027-04-10" })),
+  ).toEqual(["2027-01-09", "2027-04-10"]);
+});
+
+it("does not run on a read-only card", () => {
+  const wallet = enableAuto(
+    createTestWallet({ perks, cards: [{}, {}, {}, {}], settings: { entitlement: "premium" } }),
+    { userCardId: "card-4" },
+  );
+  const lapsedWallet = unwrapResult(updateSettings(wallet, { entitlement: "free" }));
+  expect(listClaims(launchOn(lapsedWallet, "2027-04-10"), "card-4")).toHaveLength(1);
+});
