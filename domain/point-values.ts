@@ -1,7 +1,11 @@
 import { type CardPerk } from "./held-cards";
+import { LIMITS } from "./limits";
 import { type Cents } from "./money";
+import { createFailure, createSuccess, type Result } from "./result";
 import { type RewardCurrency } from "./schemas/catalog";
 import { type Wallet } from "./wallet";
+
+const DECIMAL = /^(\d*)(?:[.,](\d*))?$/;
 
 /** Returns the entry of `defaults` for `currency`; an unlisted currency is points at one cent. */
 export function getRewardCurrency(
@@ -28,6 +32,18 @@ export function getCentsPerPoint(
   return (valuation ?? getRewardCurrency(currency, defaults)).centsPerPoint;
 }
 
+/** Returns `currency` with the user's valuation in place of its default. */
+export function getValuedCurrency(
+  wallet: Wallet,
+  currency: string,
+  defaults: readonly RewardCurrency[],
+): RewardCurrency {
+  return {
+    ...getRewardCurrency(currency, defaults),
+    centsPerPoint: getCentsPerPoint(wallet, currency, defaults),
+  };
+}
+
 /** Returns the value to prefill for a certificate: its points' worth, or the last value entered. */
 export function suggestCertificateValue(
   wallet: Wallet,
@@ -38,4 +54,26 @@ export function suggestCertificateValue(
   return points
     ? Math.round(points * getCentsPerPoint(wallet, card.product.rewardCurrency, defaults))
     : perk.activeClaims[0]?.amount;
+}
+
+/** Parses typed cents per point without rounding. A comma or a point separates the decimals. */
+export function parsePointValueInput(text: string): Result<number> {
+  const numberText = text.trim().replace(/\s*(¢|c|cents?|cpp)$/i, "");
+  if (numberText.includes("$")) {
+    return createFailure("invalid-input", "Enter cents, not dollars, like 1.5");
+  }
+  if (/^[-−–]\s*[\d.,]+$/.test(numberText)) {
+    return createFailure("invalid-input", "The value can’t be negative");
+  }
+  const [, whole = "", fraction = ""] = DECIMAL.exec(numberText) ?? [];
+  if (whole === "" && fraction === "") {
+    return createFailure("invalid-input", "Enter a number of cents, like 1.5");
+  }
+  if (fraction.length > 2) {
+    return createFailure("invalid-input", "Use at most two decimal places");
+  }
+  const centsPerPoint = Number(`${whole}.${fraction}`);
+  return centsPerPoint > LIMITS.centsPerPoint
+    ? createFailure("invalid-input", `The most you can enter is ${LIMITS.centsPerPoint}¢`)
+    : createSuccess(centsPerPoint);
 }
