@@ -1,6 +1,8 @@
+import { sumBy } from "./collections";
 import { LIMITS } from "./limits";
 import { createFailure, type Failure, type Result } from "./result";
 import { type CatalogCard } from "./schemas/catalog";
+import { formatList, formatQuantity } from "./text";
 import { type Wallet } from "./wallet";
 import { createDamageFailure, decodeWallet, encodeWallet, NOT_A_BACKUP } from "./wallet-document";
 
@@ -38,4 +40,17 @@ export function parseBackup(text: string, catalog: readonly CatalogCard[]): Resu
 export function serializeBackup(wallet: Wallet, exportedAt: string): string {
   const { schemaVersion, ...records } = encodeWallet(wallet);
   return JSON.stringify({ schemaVersion, exportedAt, ...records });
+}
+
+/** Formats "3 cards and 20 claims", adding the people of a household. Undone claims do not count. */
+export function describeWalletContents({ userCards, claimsByCardId, persons }: Wallet): string {
+  const claimCount = sumBy(
+    [...claimsByCardId.values()],
+    (claims) => claims.filter((claim) => !claim.undone).length,
+  );
+  return formatList([
+    formatQuantity(userCards.length, "card"),
+    formatQuantity(claimCount, "claim"),
+    ...(persons.length > 1 ? [`${persons.length} people`] : []),
+  ]);
 }

@@ -6,11 +6,10 @@ import { claimSchema, SCHEMA_VERSION, type Claim } from "@/domain/schemas/wallet
 import { type Wallet } from "@/domain/wallet";
 import { decodeWallet, encodeWallet } from "@/domain/wallet-document";
 
+import { writeJson } from "./json-values";
+
 export const ROOT_KEY = "earnback/wallet";
 const CLAIM_KEY_PREFIX = "earnback/claims/";
-
-/** Android accepts a larger value but cannot read it back. */
-const MAX_VALUE_BYTES = 2_000_000;
 
 const claimListSchema = z.array(claimSchema);
 const rootSchema = z.looseObject({
@@ -30,17 +29,6 @@ export interface WalletRepository {
   saveWallet(wallet: Wallet): Promise<void>;
   /** Returns every stored value by key, with null for one that cannot be read. */
   readRawData(): Promise<Record<string, string | null>>;
-}
-
-async function writeValue({ storage }: Dependencies, key: string, value: unknown): Promise<void> {
-  const text = JSON.stringify(value);
-  const byteCount = new TextEncoder().encode(text).length;
-  if (byteCount > MAX_VALUE_BYTES) {
-    throw new Error(
-      `The value for key=${key} has ${byteCount} bytes; the limit is ${MAX_VALUE_BYTES}`,
-    );
-  }
-  await storage.setItem(key, text);
 }
 
 async function readClaimList({ storage }: Dependencies, key: string): Promise<unknown> {
@@ -113,13 +101,13 @@ export function createWalletRepository(dependencies: Dependencies): WalletReposi
       for (const [userCardId, claims] of wallet.claimsByCardId) {
         const key = storedKeys.get(claims) ?? `${CLAIM_KEY_PREFIX}${createId()}`;
         if (!storedKeys.has(claims)) {
-          await writeValue(dependencies, key, claimListSchema.encode(claims));
+          await writeJson(storage, key, claimListSchema.encode(claims));
         }
         nextKeys.set(claims, key);
         claimKeys.push({ userCardId, key });
       }
       const records = encodeWallet({ ...wallet, claimsByCardId: new Map() });
-      await writeValue(dependencies, ROOT_KEY, { ...records, claims: undefined, claimKeys });
+      await writeJson(storage, ROOT_KEY, { ...records, claims: undefined, claimKeys });
       storedKeys = nextKeys;
       await removeUnusedKeys(dependencies, new Set(nextKeys.values()));
     },

@@ -1,0 +1,93 @@
+import { CATALOG } from "@/catalog/catalog";
+import { type BackupFiles } from "@/core/services/backup-files";
+import { ValueTooLargeError } from "@/core/storage/json-values";
+import { checkBackupSize, describeWalletContents, parseBackup } from "@/domain/backup";
+import { formatDate } from "@/domain/dates";
+import { createFailure, type Result } from "@/domain/result";
+import { type Wallet } from "@/domain/wallet";
+import { requestConfirmation } from "@/shared/overlays/confirmation";
+
+import { showFailureDialog } from "./failure-dialog";
+import { type TaskRunner } from "./use-exclusive-task";
+
+export interface RestoreEffects {
+  /** Paragraphs for the confirmation, shown after the backup's contents. */
+  readonly notes: readonly string[];
+  readonly isDestructive: boolean;
+}
+
+interface RestoreOptions {
+  readonly backupFiles: BackupFiles;
+  readonly runTask: TaskRunner;
+  readonly describeEffects: (backup: Wallet) => RestoreEffects;
+  /** Rejects unless `backup` has replaced the stored wallet. */
+  readonly storeBackup: (backup: Wallet) => Promise<void>;
+  readonly onRestored?: () => void;
+}
+
+/** Resolves with null if the user cancels the picker. */
+async function pickBackup(backupFiles: BackupFiles): Promise<Result<Wallet> | null> {
+  const file = await backupFiles.pickFile();
+  if (!file) {
+    return null;
+  }
+  try {
+    return checkBackupSize(file.byteCount) ?? parseBackup(await file.readText(), CATALOG);
+  } finally {
+    file.deleteCopy();
+  }
+}
+
+function finishRestore(backup: Wallet, options: RestoreOptions): void {
+  options.runTask(() =>
+    options.storeBackup(backup).then(options.onRestored, (error: unknown) => {
+      console.warn("Failed to store the backup", error);
+      const cause =
+        error instanceof ValueTooLargeError
+          ? "This backup is too large for Earnback to store."
+          : "The backup couldn’t be stored. Check your phone’s free space.";
+      showFailureDialog({
+        title: "Backup not restored",
+        message: `${cause}\n\nNothing on this phone has changed.`,
+        onRetry: () => finishRestore(backup, options),
+      });
+    }),
+  );
+}
+
+function confirmRestore(backup: Wallet, options: RestoreOptions): void {
+  const { notes, isDestructive } = options.describeEffects(backup);
+  const { lastBackupOn } = backup.settings;
+  const origin = lastBackupOn ? ` from ${formatDate(lastBackupOn, "MMM d, yyyy")}` : "";
+  const contents = `This backup${origin} holds ${describeWalletContents(backup)}.`;
+  requestConfirmation({
+    title: "Restore this backup?",
+    message: [contents, ...notes].join("\n\n"),
+    confirmLabel: isDestructive ? "Replace my wallet" : "Restore",
+    isDestructive,
+    onConfirm: () => finishRestore(backup, options),
+  });
+}
+
+/** Picks a file, validates it, asks for confirmation and stores it. */
+export function startRestore(options: RestoreOptions): void {
+  options.runTask(async () => {
+    const result = await pickBackup(options.backupFiles).catch((error: unknown) => {
+      console.warn("Failed to read the picked file", error);
+      return createFailure(
+        "storage-failed",
+        "This file couldn’t be read. Check that it’s an Earnback backup and fully downloaded.",
+      );
+    });
+    if (result?.ok) {
+      confirmRestore(result.value, options);
+    } else if (result) {
+      showFailureDialog({
+        title: "Can’t restore this file",
+        message: `${result.error.message}\n\nNothing on this phone has changed.`,
+        retryLabel: "Choose another file",
+        onRetry: () => startRestore(options),
+      });
+    }
+  });
+}
