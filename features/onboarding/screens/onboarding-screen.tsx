@@ -1,12 +1,52 @@
 import { type ReactElement } from "react";
+import { useWindowDimensions } from "react-native";
 
-import { StackHeader } from "@/shared/layout/headers";
-import { Screen } from "@/shared/layout/screen";
+import { CardIllustration } from "@/shared/cards/card-illustration";
+import { Button } from "@/shared/components/button";
+import { IconList, type IconListItem } from "@/shared/components/icon-list";
+import { Column } from "@/shared/components/stack";
+import { Span, Text } from "@/shared/components/text";
+import { HeroPage } from "@/shared/layout/hero-page";
+
+import { Logo } from "../components/logo";
+import { useOnboarding } from "../hooks/use-onboarding";
+
+/** In a shorter window the illustration would push the privacy note out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 660;
+
+const BENEFITS: readonly IconListItem[] = [
+  {
+    icon: "ticket-confirmation-outline",
+    title: "Every credit in one list",
+    description: "Pick your cards and see what is left.",
+  },
+  {
+    icon: "bell-outline",
+    title: "A nudge before they expire",
+    description: "One reminder, a few days ahead.",
+  },
+  {
+    icon: "lock-outline",
+    title: "Stays on this phone",
+    description: "No account, no bank login, nothing uploaded.",
+  },
+];
 
 export function OnboardingScreen(): ReactElement {
+  const { isFinishing, finishOnboarding } = useOnboarding();
+  const { height, fontScale } = useWindowDimensions();
   return (
-    <Screen>
-      <StackHeader title="Onboarding" />
-    </Screen>
+    <HeroPage
+      header={<Logo />}
+      actions={<Button label="Get started" isLoading={isFinishing} onPress={finishOnboarding} />}
+    >
+      <Column flexGrow={1} gap={20} justifyContent="center">
+        {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && <CardIllustration />}
+        <Text role="heading" variant="display">
+          Get your annual{"\n"}fees <Span color="$primary">back.</Span>
+        </Text>
+        <IconList items={BENEFITS} />
+      </Column>
+    </HeroPage>
   );
 }
