@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { type PaywallReason } from "@/core/navigation/routes";
-import { useIsPremium } from "@/core/store/hooks";
+import { useWalletStore } from "@/core/store/hooks";
+import { isPremium } from "@/domain/free-tier";
 
 /** Route params must be serializable, so the action that the Paywall interrupted is kept here. */
 let interruptedAction: (() => void) | undefined;
@@ -19,9 +20,10 @@ export function takeInterruptedAction(): (() => void) | undefined {
  */
 export function useRequirePremium(): (reason: PaywallReason, action?: () => void) => void {
   const navigation = useNavigation();
-  const isPremium = useIsPremium();
+  const store = useWalletStore();
   return (reason, action) => {
-    if (isPremium) {
+    // Read at call time, because an interrupted action holds this function from before the purchase.
+    if (isPremium(store.getState().wallet)) {
       action?.();
     } else {
       interruptedAction = action;

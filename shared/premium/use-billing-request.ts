@@ -1,0 +1,49 @@
+import { useRef, useState } from "react";
+
+import { type RestoreOutcome } from "@/core/services/entitlements";
+import { useServices } from "@/core/services/services";
+
+type BillingRequest = "purchase" | "restore";
+
+export type BillingOutcome = RestoreOutcome | "unreachable";
+
+export const BILLING_MESSAGES: Record<BillingOutcome, string> = {
+  succeeded: "Premium is unlocked",
+  cancelled: "Canceled. You weren’t charged.",
+  declined: "The store declined it. Check your payment method and try again.",
+  pending: "Waiting for approval. Premium turns on once the store confirms it.",
+  "nothing-to-restore": "No active subscription found on this store account.",
+  unreachable: "Can’t reach the store. Check your connection and try again.",
+};
+
+export interface BillingRequestState {
+  readonly activeRequest: BillingRequest | undefined;
+  readonly sendRequest: (request: BillingRequest) => Promise<void>;
+}
+
+/**
+ * Sends one request to the store at a time and passes its outcome to `onOutcome`. The entitlement
+ * itself reaches the wallet through `Entitlements.subscribe`, also after the caller unmounts.
+ */
+export function useBillingRequest(
+  onOutcome: (outcome: BillingOutcome) => void,
+): BillingRequestState {
+  const { entitlements } = useServices();
+  const [activeRequest, setActiveRequest] = useState<BillingRequest>();
+  // A second tap can arrive before the render that disables the button.
+  const isActiveRef = useRef(false);
+
+  async function sendRequest(request: BillingRequest): Promise<void> {
+    if (isActiveRef.current) {
+      return;
+    }
+    isActiveRef.current = true;
+    setActiveRequest(request);
+    const outcome = await entitlements[request]().catch((): BillingOutcome => "unreachable");
+    isActiveRef.current = false;
+    setActiveRequest(undefined);
+    onOutcome(outcome);
+  }
+
+  return { activeRequest, sendRequest };
+}
