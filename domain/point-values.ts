@@ -1,4 +1,4 @@
-import { type CardPerk } from "./held-cards";
+import { listOpenCards, type CardPerk } from "./held-cards";
 import { LIMITS } from "./limits";
 import { type Cents } from "./money";
 import { createFailure, createSuccess, type Result } from "./result";
@@ -42,6 +42,29 @@ export function getValuedCurrency(
     ...getRewardCurrency(currency, defaults),
     centsPerPoint: getCentsPerPoint(wallet, currency, defaults),
   };
+}
+
+export interface PointValue extends RewardCurrency {
+  readonly defaultCentsPerPoint: number;
+  /** Whether an open card earns the currency. */
+  readonly isHeld: boolean;
+}
+
+/** Lists the currencies that can be valued, by name. Cash is listed only if an import revalued it. */
+export function listPointValues(wallet: Wallet, defaults: readonly RewardCurrency[]): PointValue[] {
+  const heldCurrencies = new Set(listOpenCards(wallet).map((card) => card.product.rewardCurrency));
+  return [...new Set([...heldCurrencies, ...defaults.map(({ currency }) => currency)])]
+    .map((currency) => ({
+      ...getValuedCurrency(wallet, currency, defaults),
+      defaultCentsPerPoint: getRewardCurrency(currency, defaults).centsPerPoint,
+      isHeld: heldCurrencies.has(currency),
+    }))
+    .filter((value) => value.unit !== "cash" || isOverridden(value))
+    .sort((first, second) => first.name.localeCompare(second.name));
+}
+
+export function isOverridden({ centsPerPoint, defaultCentsPerPoint }: PointValue): boolean {
+  return centsPerPoint !== defaultCentsPerPoint;
 }
 
 /** Returns the value to prefill for a certificate: its points' worth, or the last value entered. */

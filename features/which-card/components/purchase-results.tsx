@@ -1,0 +1,68 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState, type ReactElement } from "react";
+
+import { TextButton } from "@/shared/components/button";
+import { SectionHeader } from "@/shared/components/list";
+import { Column, Row } from "@/shared/components/stack";
+import { GroupedList } from "@/shared/layout/grouped-list";
+
+import { BestPick } from "./best-pick";
+import { PaymentReceipt } from "./payment-receipt";
+import { PurchaseFields } from "./purchase-fields";
+import { ResultRow } from "./result-row";
+import { ReturnSheet } from "./return-sheet";
+import { usePayment } from "../hooks/use-payment";
+import { usePurchaseForm } from "../hooks/use-purchase-form";
+import { useResults } from "../hooks/use-results";
+
+function RewardLinks(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Row columnGap={24} marginTop={8} flexWrap="wrap" justifyContent="center">
+      <TextButton label="Edit point values" onPress={() => navigation.navigate("PointValues")} />
+      <TextButton label="Track a bonus" onPress={() => navigation.navigate("SignupBonuses")} />
+    </Row>
+  );
+}
+
+/** The fields and their results in one list, so that all of it scrolls above the keyboard. */
+export function PurchaseResults({ title }: { readonly title: ReactElement }): ReactElement {
+  const form = usePurchaseForm();
+  const { rows, highestTotalRow, sections } = useResults(form.purchase);
+  const { paidRow, payWithCard } = usePayment(form.draft);
+  const [openCardId, setOpenCardId] = useState<string>();
+  const [bestRow] = rows;
+  const openRow = rows.find(({ card }) => card.id === openCardId);
+  const rowProps = { highestTotalRow, hasMerchant: form.purchase.merchantKey !== "" };
+  return (
+    <>
+      <GroupedList
+        header={
+          <>
+            {title}
+            <Column paddingHorizontal="$gutter">
+              <PurchaseFields form={form} />
+              {paidRow ? (
+                <PaymentReceipt row={paidRow} onDone={form.clearFields} />
+              ) : (
+                bestRow && <BestPick {...rowProps} row={bestRow} onPay={payWithCard} />
+              )}
+            </Column>
+          </>
+        }
+        sections={paidRow ? [] : sections}
+        getItemKey={({ key }) => key}
+        renderItem={(item) => <ResultRow {...rowProps} item={item} onOpenReturn={setOpenCardId} />}
+        renderSectionHeader={(section) => (
+          <SectionHeader title={section.title}>
+            {section.action && <TextButton {...section.action} />}
+          </SectionHeader>
+        )}
+        footer={!paidRow && <RewardLinks />}
+      />
+      {openRow && (
+        <ReturnSheet row={openRow} onPay={payWithCard} onClose={() => setOpenCardId(undefined)} />
+      )}
+    </>
+  );
+}

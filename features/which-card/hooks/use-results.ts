@@ -1,0 +1,79 @@
+import { useState } from "react";
+
+import { REWARD_CURRENCIES } from "@/catalog/catalog";
+import { useWallet } from "@/core/store/hooks";
+import {
+  listWalletCredits,
+  rankCards,
+  rankCardsByPercent,
+  type CardEarnings,
+  type CardRanking,
+  type CardReturn,
+} from "@/domain/card-ranking";
+import { type PerkPeriod } from "@/domain/perk-periods";
+import { type Purchase } from "@/domain/purchase-matching";
+import { type ListSection } from "@/shared/layout/grouped-list";
+import { getPeriodKey } from "@/shared/perks/perk-labels";
+
+/** Leaves the best rate on the first screen of a wallet with many credits. */
+const COLLAPSED_CREDIT_COUNT = 3;
+
+export type ResultItem = { readonly key: string } & (
+  | { readonly type: "credit"; readonly credit: PerkPeriod }
+  | { readonly type: "earnings"; readonly earnings: CardEarnings }
+  | { readonly type: "return"; readonly row: CardReturn }
+);
+
+interface ResultSection extends ListSection<ResultItem> {
+  readonly title: string;
+  readonly action?: { readonly label: string; readonly onPress: () => void };
+}
+
+interface Results extends CardRanking {
+  /** Everything under the best pick. `rows` is empty until the purchase has an amount. */
+  readonly sections: readonly ResultSection[];
+}
+
+function hasItems({ items }: ResultSection): boolean {
+  return items.length > 0;
+}
+
+export function useResults(purchase: Purchase): Results {
+  const wallet = useWallet();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { amount } = purchase;
+
+  if (amount !== undefined) {
+    const ranking = rankCards(wallet, { ...purchase, amount }, REWARD_CURRENCIES);
+    const section: ResultSection = {
+      key: "cards",
+      title: "Next best",
+      items: ranking.rows.slice(1).map((row) => ({ key: row.card.id, type: "return", row })),
+    };
+    return { ...ranking, sections: [section].filter(hasItems) };
+  }
+
+  const credits = listWalletCredits(wallet, purchase);
+  const toggleAction = {
+    label: isExpanded ? "See fewer" : `See all ${credits.length}`,
+    onPress: () => setIsExpanded(!isExpanded),
+  };
+  const creditSection: ResultSection = {
+    key: "credits",
+    title: "Credits to use",
+    action: credits.length > COLLAPSED_CREDIT_COUNT ? toggleAction : undefined,
+    items: credits
+      .slice(0, isExpanded ? undefined : COLLAPSED_CREDIT_COUNT)
+      .map((credit) => ({ key: getPeriodKey(credit), type: "credit", credit })),
+  };
+  const cardSection: ResultSection = {
+    key: "cards",
+    title: "Best rates",
+    items: rankCardsByPercent(wallet, purchase, REWARD_CURRENCIES).map((earnings) => ({
+      key: earnings.card.id,
+      type: "earnings",
+      earnings,
+    })),
+  };
+  return { rows: [], sections: [creditSection, cardSection].filter(hasItems) };
+}
