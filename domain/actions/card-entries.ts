@@ -1,0 +1,66 @@
+import { applyProductTerms, type ProductTerms } from "../custom-card";
+import { isFeeChange, type FeeEntry } from "../fee-entry";
+import { createFailure, type Result } from "../result";
+import { catalogCardSchema, type CatalogCard } from "../schemas/catalog";
+import { type ActionContext, type Wallet } from "../wallet";
+import { addCard, editCard, type CardDetails } from "./cards";
+import { checkStorable, requireEditableCard } from "./guards";
+
+/** Everything that the user enters for a card. It is saved whole or not at all. */
+interface CardEntry {
+  readonly userCardId: string;
+  readonly details: CardDetails;
+  readonly fee: FeeEntry;
+}
+
+/** Adds a card. With a fee for this year only, the listed fee applies from the next renewal. */
+export function addCardEntry(
+  wallet: Wallet,
+  { fee, ...input }: CardEntry & { readonly product: CatalogCard },
+  context: ActionContext,
+): Result<Wallet> {
+  if (fee.scope === "onward") {
+    return addCard(wallet, { ...input, annualFee: fee.amount }, context);
+  }
+  const added = addCard(wallet, input, context);
+  return added.ok ? editCardEntry(added.value, { ...input, fee }, context) : added;
+}
+
+/** Edits a card, recording a fee change only if `fee` differs from the fee in force. */
+export function editCardEntry(
+  wallet: Wallet,
+  { userCardId, details, fee }: CardEntry,
+  context: ActionContext,
+): Result<Wallet> {
+  const card = requireEditableCard(wallet, userCardId);
+  if (!card.ok) {
+    return card;
+  }
+  // `fee` refers to the fee year of the new anniversary.
+  const editedCard = { ...card.value, ...details };
+  const feeChange = isFeeChange(editedCard, fee, context.today) ? fee : undefined;
+  return editCard(wallet, { userCardId, details, feeChange }, context);
+}
+
+/** Edits a custom card together with the terms of its snapshot. */
+export function editCustomCardEntry(
+  wallet: Wallet,
+  { terms, ...entry }: CardEntry & { readonly terms: ProductTerms },
+  context: ActionContext,
+): Result<Wallet> {
+  const card = requireEditableCard(wallet, entry.userCardId);
+  if (!card.ok) {
+    return card;
+  }
+  if (!card.value.product.isCustom) {
+    return createFailure("invalid-input", "Only cards you created can be changed this way");
+  }
+  const product = applyProductTerms(card.value.product, terms);
+  const cardSnapshots = wallet.cardSnapshots.map((snapshot) =>
+    snapshot.id === product.id ? product : snapshot,
+  );
+  return (
+    checkStorable(catalogCardSchema, product) ??
+    editCardEntry({ ...wallet, cardSnapshots }, entry, context)
+  );
+}

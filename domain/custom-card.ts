@@ -1,0 +1,78 @@
+import { type Cents } from "./money";
+import { createFailure, createSuccess, type Result } from "./result";
+import {
+  catalogCardSchema,
+  type CatalogCard,
+  type EarnRate,
+  type FaceColor,
+} from "./schemas/catalog";
+
+/** What the user enters for a card that is not in the catalogue. */
+export interface ProductTerms {
+  readonly name: string;
+  readonly issuer: string;
+  readonly faceColor: FaceColor;
+  /** Points per dollar, or percent back, on any purchase. */
+  readonly baseRate: number;
+  readonly rewardCurrency: string;
+}
+
+export const DEFAULT_PRODUCT_TERMS: ProductTerms = {
+  name: "",
+  issuer: "",
+  faceColor: "teal",
+  baseRate: 1,
+  rewardCurrency: "cash",
+};
+
+const multiplierSchema = catalogCardSchema.shape.earnRates.element.shape.multiplier;
+
+/** Parses a typed earn rate: `1.5`, `1,5`, `2x` or `2%`. */
+export function parseEarnRateInput(text: string): Result<number> {
+  const numberText = text
+    .trim()
+    .replace(/\s*[x×%]$/i, "")
+    .replace(/,(?=\d{0,2}$)/, ".");
+  if (!/^(\d+\.?|\d*\.\d+)$/.test(numberText)) {
+    return createFailure("invalid-input", "Enter a rate, like 1 or 1.5");
+  }
+  const rate = Number(numberText);
+  return multiplierSchema.safeParse(rate).success
+    ? createSuccess(rate)
+    : createFailure("invalid-input", `The highest rate is ${multiplierSchema.maxValue}`);
+}
+
+function isBaseRate({ category, merchants }: EarnRate): boolean {
+  return category === "other" && !merchants;
+}
+
+export function getProductTerms(product: CatalogCard): ProductTerms {
+  const { name, issuer, faceColor = DEFAULT_PRODUCT_TERMS.faceColor, rewardCurrency } = product;
+  const baseRate = product.earnRates.find(isBaseRate)?.multiplier ?? DEFAULT_PRODUCT_TERMS.baseRate;
+  return { name, issuer, faceColor, baseRate, rewardCurrency };
+}
+
+/** Returns `product` with `terms`. Its perks and category rates stay. */
+export function applyProductTerms(product: CatalogCard, terms: ProductTerms): CatalogCard {
+  const { baseRate, ...fields } = terms;
+  const categoryRates = product.earnRates.filter((rate) => !isBaseRate(rate));
+  return {
+    ...product,
+    ...fields,
+    earnRates: [...categoryRates, { category: "other", multiplier: baseRate }],
+  };
+}
+
+/** Returns the snapshot of a new custom card. Credits are added to the held card afterwards. */
+export function createCustomProduct(id: string, terms: ProductTerms, fee: Cents): CatalogCard {
+  const { baseRate, ...fields } = terms;
+  return {
+    ...fields,
+    id,
+    defaultFee: fee,
+    earnRates: [{ category: "other", multiplier: baseRate }],
+    perks: [],
+    catalogVersion: 0,
+    isCustom: true,
+  };
+}

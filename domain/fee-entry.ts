@@ -1,0 +1,32 @@
+import { addDays, type LocalDate } from "./dates";
+import { getPaidFee } from "./fees";
+import { type Cents } from "./money";
+import { getFeeYear, type Anniversary } from "./periods";
+import { type FeeScope, type UserCard } from "./schemas/wallet";
+
+/** The fee of the current fee year, and whether it also applies to later ones. */
+export interface FeeEntry {
+  readonly amount: Cents;
+  readonly scope: FeeScope;
+}
+
+/** Returns the first day of the next fee year. */
+export function getRenewalDate(anniversary: Anniversary, today: LocalDate): LocalDate {
+  return addDays(getFeeYear(anniversary, today).end, 1);
+}
+
+/** Returns the fee without any one-year change: what the next renewal costs. */
+export function getRegularFee(card: UserCard, today: LocalDate): Cents {
+  return getPaidFee(card, getFeeYear(card, getRenewalDate(card, today)));
+}
+
+export function getFeeEntry(card: UserCard, today: LocalDate): FeeEntry {
+  const amount = getPaidFee(card, getFeeYear(card, today));
+  return { amount, scope: amount === getRegularFee(card, today) ? "onward" : "year" };
+}
+
+/** Returns whether saving `entry` would change the fee of this fee year or of later ones. */
+export function isFeeChange(card: UserCard, entry: FeeEntry, today: LocalDate): boolean {
+  const current = getFeeEntry(card, today);
+  return entry.amount !== current.amount || (entry.scope === "onward" && current.scope === "year");
+}
