@@ -1,12 +1,30 @@
 import { type ReactElement } from "react";
 
-import { StackHeader } from "@/shared/layout/headers";
-import { Screen } from "@/shared/layout/screen";
+import { type StackScreenProps } from "@/core/navigation/routes";
+import { AnniversaryFields } from "@/shared/card-form/anniversary-fields";
+import { CardFormScreen } from "@/shared/card-form/card-form-screen";
+import { FeeFields } from "@/shared/card-form/fee-fields";
+import { LabelFields } from "@/shared/card-form/label-fields";
+import { OwnerField } from "@/shared/card-form/owner-field";
+import { ProductFields } from "@/shared/card-form/product-fields";
+import { Banner } from "@/shared/components/banner";
 
-export function CustomCardScreen(): ReactElement {
+import { useNewCardForm } from "../hooks/use-new-card-form";
+
+export function CustomCardScreen({ route }: StackScreenProps<"CustomCard">): ReactElement {
+  const { form, submitForm } = useNewCardForm({ prefill: route.params?.prefill });
   return (
-    <Screen>
-      <StackHeader title="CustomCard" />
-    </Screen>
+    <CardFormScreen title="Create a card" submitLabel="Add card" onSubmit={submitForm}>
+      <ProductFields form={form} />
+      <FeeFields form={form} />
+      <AnniversaryFields form={form} perks={{ following: [], movable: [] }} />
+      <LabelFields form={form} />
+      <OwnerField form={form} />
+      <Banner
+        tone="primary"
+        icon="ticket-confirmation-outline"
+        title="You’ll add its credits next"
+      />
+    </CardFormScreen>
   );
 }

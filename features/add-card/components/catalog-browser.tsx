@@ -1,0 +1,81 @@
+import { useState, type ReactElement } from "react";
+
+import { CATALOG } from "@/catalog/catalog";
+import { getIssuerShortName, searchCatalog } from "@/domain/catalog-search";
+import { groupBy } from "@/domain/collections";
+import { type CatalogCard } from "@/domain/schemas/catalog";
+import { Chip, ChipScroller } from "@/shared/components/chip";
+import { SectionHeader } from "@/shared/components/list";
+import { Column } from "@/shared/components/stack";
+import { SearchField } from "@/shared/forms/text-field";
+import { GroupedList, type ListSection } from "@/shared/layout/grouped-list";
+
+import { CatalogRow } from "./catalog-row";
+import { NoResults } from "./no-results";
+
+/** Null selects every issuer. */
+const ISSUER_FILTERS = [null, ...new Set(CATALOG.map(({ issuer }) => issuer))];
+
+/** Groups the matches by issuer, starting with the issuer of the best match. */
+function listSections(query: string, issuer: string | null): ListSection<CatalogCard>[] {
+  const matches = searchCatalog(CATALOG, query).filter(
+    (product) => issuer === null || product.issuer === issuer,
+  );
+  return [...groupBy(matches, (product) => product.issuer)].map(([key, items]) => ({ key, items }));
+}
+
+interface CatalogBrowserProps {
+  readonly heldProductIds: ReadonlySet<string>;
+  readonly onSelectCard: (catalogCardId: string) => void;
+  readonly onCreateCard: () => void;
+}
+
+export function CatalogBrowser({
+  heldProductIds,
+  onSelectCard,
+  onCreateCard,
+}: CatalogBrowserProps): ReactElement {
+  const [query, setQuery] = useState("");
+  const [issuer, setIssuer] = useState<string | null>(null);
+  const sections = listSections(query, issuer);
+  const resultsKey = sections.flatMap(({ items }) => items.map(({ id }) => id)).join();
+  return (
+    <>
+      <Column gap={8} paddingHorizontal="$gutter" paddingTop={2}>
+        <SearchField label="Search by card or bank" value={query} onChangeText={setQuery} />
+        <ChipScroller>
+          {ISSUER_FILTERS.map((filter) => (
+            <Chip
+              key={filter ?? ""}
+              label={filter === null ? "All" : getIssuerShortName(filter)}
+              isSelected={filter === issuer}
+              onPress={() => setIssuer(filter)}
+            />
+          ))}
+        </ChipScroller>
+      </Column>
+      {/* The key resets the scroll offset, so that new results start at the best match. */}
+      <GroupedList
+        key={resultsKey}
+        sections={sections}
+        getItemKey={({ id }) => id}
+        renderSectionHeader={({ key }) => <SectionHeader title={key} />}
+        renderItem={(product) => (
+          <CatalogRow
+            product={product}
+            isHeld={heldProductIds.has(product.id)}
+            onPress={() => onSelectCard(product.id)}
+          />
+        )}
+        empty={
+          <NoResults
+            query={query}
+            issuer={issuer}
+            onClearIssuer={() => setIssuer(null)}
+            onCreateCard={onCreateCard}
+          />
+        }
+      />
+    </>
+  );
+}

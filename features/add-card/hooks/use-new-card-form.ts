@@ -1,0 +1,67 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+
+import { type CardPrefill } from "@/core/navigation/routes";
+import { useServices } from "@/core/services/services";
+import { useDispatch, useToday, useWallet } from "@/core/store/hooks";
+import { addCardEntry } from "@/domain/actions/card-entries";
+import { createCustomProduct, DEFAULT_PRODUCT_TERMS, getProductTerms } from "@/domain/custom-card";
+import { getListedFee } from "@/domain/fees";
+import { hasCardSlot } from "@/domain/free-tier";
+import { getProductName } from "@/domain/held-cards";
+import { type CatalogCard } from "@/domain/schemas/catalog";
+import { getPrimaryPerson } from "@/domain/wallet";
+import { type CardFormValues } from "@/shared/card-form/card-form-schema";
+import { useCardForm, type CardFormModel } from "@/shared/card-form/use-card-form";
+import { reportResult } from "@/shared/feedback/toast-store";
+import { useRequirePremium } from "@/shared/premium/premium-gate";
+
+interface NewCardOptions {
+  /** Absent for a custom card, whose product is created from the form. */
+  readonly catalogCard?: CatalogCard;
+  readonly prefill: CardPrefill | undefined;
+}
+
+export function useNewCardForm({ catalogCard, prefill }: NewCardOptions): CardFormModel {
+  const navigation = useNavigation();
+  const wallet = useWallet();
+  const today = useToday();
+  const dispatch = useDispatch();
+  const requirePremium = useRequirePremium();
+  const { createId } = useServices();
+  const [userCardId] = useState(createId);
+
+  function saveValues({ terms, details, fee }: CardFormValues): boolean {
+    const product = catalogCard ?? createCustomProduct(createId(), terms, fee.amount);
+    const result = dispatch(addCardEntry, { userCardId, product, details, fee });
+    if (!result.ok && result.error.code === "premium-required") {
+      requirePremium(
+        hasCardSlot(wallet)
+          ? { feature: "household" }
+          : { feature: "cards", catalogCardId: catalogCard?.id },
+      );
+      return false;
+    }
+    return reportResult(result, `${details.nickname ?? getProductName(product)} added`);
+  }
+
+  function leaveScreen(): void {
+    if (catalogCard && !prefill) {
+      navigation.goBack();
+    } else {
+      // A custom card needs its credits next, and a product change adds exactly one card.
+      navigation.dispatch(StackActions.popToTop());
+      navigation.navigate("CardDetail", { userCardId });
+    }
+  }
+
+  return useCardForm({
+    initialValues: {
+      terms: catalogCard ? getProductTerms(catalogCard) : DEFAULT_PRODUCT_TERMS,
+      details: prefill ?? { ownerId: getPrimaryPerson(wallet).id, anniversaryMonth: null },
+      fee: { amount: catalogCard ? getListedFee(catalogCard, today) : 0, scope: "onward" },
+    },
+    saveValues,
+    leaveScreen,
+  });
+}
