@@ -1,0 +1,95 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement } from "react";
+
+import { useToday } from "@/core/store/hooks";
+import { listCatchUpPeriods } from "@/domain/credit-lists";
+import { type HeldCard } from "@/domain/held-cards";
+import { CardThumbnail } from "@/shared/cards/card-face";
+import { ListGroup, MenuRow } from "@/shared/components/list";
+import { useSendMail } from "@/shared/mail/use-send-mail";
+import { Sheet } from "@/shared/overlays/sheet";
+
+import { useCardActions } from "../hooks/use-card-actions";
+
+interface CardOptionsSheetProps {
+  readonly card: HeldCard;
+  readonly onClose: () => void;
+}
+
+export function CardOptionsSheet({ card, onClose }: CardOptionsSheetProps): ReactElement {
+  const navigation = useNavigation();
+  const sendMail = useSendMail();
+  const actions = useCardActions(card);
+  const hasCatchUpPeriods = listCatchUpPeriods(card, useToday()).length > 0;
+  const { id: userCardId, product, isEditable } = card;
+  const closeBefore = (action: () => void) => (): void => {
+    onClose();
+    action();
+  };
+  return (
+    <Sheet
+      title="Card options"
+      subtitle={card.label}
+      leading={<CardThumbnail faceColor={product.faceColor} />}
+      onClose={onClose}
+    >
+      <ListGroup>
+        {isEditable && (
+          <MenuRow
+            icon="pencil-outline"
+            label="Edit card"
+            description="Fee, anniversary, nickname and owner"
+            onPress={closeBefore(() => navigation.navigate("EditCard", { userCardId }))}
+          />
+        )}
+        {isEditable && hasCatchUpPeriods && (
+          <MenuRow
+            icon="calendar-check-outline"
+            label="Catch up on credits"
+            description="Add what you used earlier this fee year"
+            onPress={closeBefore(() => navigation.navigate("CatchUp", { userCardId }))}
+          />
+        )}
+        {isEditable && (
+          <MenuRow
+            icon="swap-horizontal"
+            label="Change product"
+            description="After an upgrade or downgrade"
+            onPress={closeBefore(actions.confirmProductChange)}
+          />
+        )}
+        {card.closedOn ? (
+          <MenuRow
+            icon="restore"
+            label="Reopen card"
+            onPress={closeBefore(actions.requestReopen)}
+          />
+        ) : (
+          <MenuRow
+            icon="archive-outline"
+            label="Close card"
+            description="Stop tracking it and keep its history"
+            onPress={closeBefore(actions.confirmClose)}
+          />
+        )}
+      </ListGroup>
+      <ListGroup>
+        {!product.isCustom && (
+          <MenuRow
+            icon="flag-outline"
+            label="Report wrong details"
+            onPress={closeBefore(() =>
+              sendMail(`Wrong details: ${product.issuer} ${product.name}`),
+            )}
+          />
+        )}
+        <MenuRow
+          isDestructive
+          icon="trash-can-outline"
+          label="Delete card"
+          onPress={closeBefore(actions.confirmDelete)}
+        />
+      </ListGroup>
+    </Sheet>
+  );
+}

@@ -1,0 +1,90 @@
+import { useNavigation } from "@react-navigation/native";
+
+import { useDispatch, useWallet } from "@/core/store/hooks";
+import { closeCard, deleteCard, reopenCard } from "@/domain/actions/cards";
+import { sumBy } from "@/domain/collections";
+import { type HeldCard } from "@/domain/held-cards";
+import { formatList, formatQuantity } from "@/domain/text";
+import { type Wallet } from "@/domain/wallet";
+import { reportResult } from "@/shared/feedback/toast-store";
+import { requestConfirmation } from "@/shared/overlays/confirmation";
+import { useRequirePremium } from "@/shared/premium/premium-gate";
+
+interface CardActions {
+  readonly confirmProductChange: () => void;
+  readonly confirmClose: () => void;
+  readonly confirmDelete: () => void;
+  /** Reopens the card, by way of the Paywall if that needs Premium. */
+  readonly requestReopen: () => void;
+}
+
+function describeDeletion(wallet: Wallet, card: HeldCard): string {
+  const claimCount = sumBy(card.perks, (perk) => perk.activeClaims.length);
+  const customPerkCount = card.customPerks?.length ?? 0;
+  const hasBonus = wallet.signupBonuses.some(({ userCardId }) => userCardId === card.id);
+  const losses = [
+    "the card",
+    claimCount > 0 && `its ${formatQuantity(claimCount, "claim")}`,
+    customPerkCount > 0 && `${formatQuantity(customPerkCount, "credit")} you added`,
+    hasBonus && "its sign-up bonus",
+  ].filter((loss) => loss !== false);
+  const advice = claimCount > 0 && !card.closedOn ? " To keep its history, close it instead." : "";
+  return `This removes ${formatList(losses)} for good.${advice}`;
+}
+
+export function useCardActions(card: HeldCard): CardActions {
+  const navigation = useNavigation();
+  const wallet = useWallet();
+  const dispatch = useDispatch();
+  const requirePremium = useRequirePremium();
+  const { label, ownerId, anniversaryMonth, anniversaryDay } = card;
+  const reference = { userCardId: card.id };
+
+  return {
+    confirmProductChange: () =>
+      requestConfirmation({
+        title: `Replace ${label}?`,
+        message:
+          "This card closes and keeps its history. Then you pick the new one, with the same owner and anniversary.",
+        confirmLabel: "Close and pick new card",
+        onConfirm: () => {
+          if (reportResult(dispatch(closeCard, reference))) {
+            navigation.navigate("AddCard", {
+              prefill: { ownerId, anniversaryMonth, anniversaryDay },
+            });
+          }
+        },
+      }),
+    confirmClose: () =>
+      requestConfirmation({
+        title: `Close ${label}?`,
+        message:
+          "Its history stays, and its credits and reminders stop. This doesn’t cancel the card with your issuer.",
+        confirmLabel: "Mark as closed",
+        onConfirm: () => reportResult(dispatch(closeCard, reference), `Closed ${label}`),
+      }),
+    confirmDelete: () =>
+      requestConfirmation({
+        title: `Delete ${label}?`,
+        message: describeDeletion(wallet, card),
+        confirmLabel: "Delete",
+        isDestructive: true,
+        onConfirm: () => {
+          if (reportResult(dispatch(deleteCard, reference), `Deleted ${label}`)) {
+            navigation.goBack();
+          }
+        },
+      }),
+    requestReopen: () => {
+      const message = `Reopened ${label}`;
+      const result = dispatch(reopenCard, reference);
+      if (result.ok || result.error.code !== "premium-required") {
+        reportResult(result, message);
+        return;
+      }
+      requirePremium({ feature: card.owner.isPrimary ? "cards" : "household" }, () =>
+        reportResult(dispatch(reopenCard, reference), message),
+      );
+    },
+  };
+}
