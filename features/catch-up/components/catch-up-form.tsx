@@ -1,0 +1,69 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement } from "react";
+import { View } from "react-native";
+
+import { useToday } from "@/core/store/hooks";
+import { formatShortDate } from "@/domain/dates";
+import { type HeldCard } from "@/domain/held-cards";
+import { formatMoney } from "@/domain/money";
+import { getFeeYear } from "@/domain/periods";
+import { Button } from "@/shared/components/button";
+import { EmptyState } from "@/shared/components/empty-state";
+import { Column, Row } from "@/shared/components/stack";
+import { Text } from "@/shared/components/text";
+import { ScreenFooter, ScreenScroll } from "@/shared/layout/screen";
+
+import { PeriodPicker } from "./period-picker";
+import { useCatchUpForm } from "../hooks/use-catch-up-form";
+
+export function CatchUpForm({ card }: { readonly card: HeldCard }): ReactElement {
+  const navigation = useNavigation();
+  const today = useToday();
+  const { control, perks, selectedCount, total, submitForm } = useCatchUpForm(card);
+  if (perks.length === 0) {
+    return (
+      <ScreenScroll>
+        <EmptyState
+          icon="check-circle-outline"
+          tone="success"
+          title="You’re caught up"
+          description={`${card.label} has no earlier credits to add for this fee year.`}
+        >
+          <Button label="Done" onPress={navigation.goBack} />
+        </EmptyState>
+      </ScreenScroll>
+    );
+  }
+  return (
+    <>
+      <ScreenScroll>
+        <Column gap={4} marginBottom={4}>
+          <Text role="heading" variant="title">
+            What have you already used?
+          </Text>
+          <Text color="$muted">
+            The fee year for {card.label} began{" "}
+            {formatShortDate(getFeeYear(card, today).start, today)}. Pick the credits you used in
+            full before you added it.
+          </Text>
+        </Column>
+        {perks.map((item, index) => (
+          <PeriodPicker key={item.perk.terms.id} {...item} control={control} index={index} />
+        ))}
+      </ScreenScroll>
+      <ScreenFooter>
+        <Row gap={12} flexWrap="wrap" justifyContent="space-between">
+          <View
+            accessible
+            role="status"
+            aria-label={`Total ${formatMoney(total)}, ${selectedCount} selected`}
+          >
+            <Text variant="moneyLarge">{formatMoney(total)}</Text>
+            <Text variant="caption">{selectedCount} selected</Text>
+          </View>
+          <Button label="Log credits" isDisabled={selectedCount === 0} onPress={submitForm} />
+        </Row>
+      </ScreenFooter>
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+import * as z from "zod";
+
+import { groupBy } from "@/domain/collections";
+import { listCatchUpPeriods } from "@/domain/credit-lists";
+import { formatDate, type LocalDate } from "@/domain/dates";
+import { type HeldCard, type HeldPerk } from "@/domain/held-cards";
+import { type Cents } from "@/domain/money";
+import { type PerkPeriod } from "@/domain/perk-periods";
+import { positiveMoneyTextSchema } from "@/shared/forms/field-schemas";
+
+/** One period of a credit, or one use of a certificate. */
+export interface PeriodOption {
+  readonly key: string;
+  readonly label: string;
+  readonly period: PerkPeriod;
+}
+
+export interface CatchUpPerk {
+  readonly perk: HeldPerk;
+  readonly options: readonly PeriodOption[];
+}
+
+export interface PerkUse {
+  readonly perkId: string;
+  readonly amount: Cents;
+  readonly claimedOn: LocalDate;
+}
+
+const entrySchema = z
+  .object({ selectedKeys: z.array(z.string()), isCertificate: z.boolean(), valueText: z.string() })
+  .superRefine(({ selectedKeys, isCertificate, valueText }, context) => {
+    const issue = positiveMoneyTextSchema.safeParse(valueText).error?.issues[0];
+    if (issue && isCertificate && selectedKeys.length > 0) {
+      context.addIssue({ code: "custom", path: ["valueText"], message: issue.message });
+    }
+  });
+
+/** `entries` has one element for each `CatchUpPerk`, in the same order. */
+export const catchUpSchema = z.object({ entries: z.array(entrySchema) });
+
+export type CatchUpValues = z.output<typeof catchUpSchema>;
+
+function formatPeriodLabel({ perk, start, end }: PerkPeriod): string {
+  const startMonth = formatDate(start, "MMM");
+  return perk.terms.period === "monthly" || start.slice(0, 7) === end.slice(0, 7)
+    ? startMonth
+    : `${startMonth}–${formatDate(end, "MMM")}`;
+}
+
+function listPeriodOptions(period: PerkPeriod): PeriodOption[] {
+  const label = formatPeriodLabel(period);
+  if (period.remainingUseCount <= 1) {
+    return [{ key: period.end, label, period }];
+  }
+  return Array.from({ length: period.remainingUseCount }, (_, index) => ({
+    key: `${period.end}:${index}`,
+    label: `${label} (${index + 1})`,
+    period,
+  }));
+}
+
+export function listCatchUpPerks(card: HeldCard, today: LocalDate): CatchUpPerk[] {
+  return [...groupBy(listCatchUpPeriods(card, today), ({ perk }) => perk)].map(
+    ([perk, periods]) => ({ perk, options: periods.flatMap(listPeriodOptions) }),
+  );
+}
+
+/**
+ * Lists the selected uses. Each is dated on its period's last day, which is inside the fee year
+ * even if the period began before it. A certificate without a valid value counts as 0.
+ */
+export function listSelectedUses(
+  perks: readonly CatchUpPerk[],
+  entries: CatchUpValues["entries"],
+): PerkUse[] {
+  return entries.flatMap(({ selectedKeys, isCertificate, valueText }, index) =>
+    (perks[index]?.options ?? [])
+      .filter(({ key }) => selectedKeys.includes(key))
+      .map(({ period }) => ({
+        perkId: period.perk.terms.id,
+        amount: isCertificate
+          ? (positiveMoneyTextSchema.safeParse(valueText).data ?? 0)
+          : period.remaining,
+        claimedOn: period.end,
+      })),
+  );
+}
