@@ -1,0 +1,75 @@
+import { useMemo, type ReactElement } from "react";
+
+import { useToday, useWallet } from "@/core/store/hooks";
+import { listMissedPeriods, listTrackedPeriods } from "@/domain/credit-lists";
+import { addDays, addMonths, formatShortDate, type LocalDate } from "@/domain/dates";
+import { sumRemaining, type PerkPeriod } from "@/domain/perk-periods";
+import { type Wallet } from "@/domain/wallet";
+import { Button } from "@/shared/components/button";
+import { EmptyState } from "@/shared/components/empty-state";
+import { SectionHeader } from "@/shared/components/list";
+import { Text } from "@/shared/components/text";
+import { GroupedList } from "@/shared/layout/grouped-list";
+import { CreditRow } from "@/shared/perks/credit-row";
+import { getPeriodKey } from "@/shared/perks/perk-labels";
+
+import { type CreditListProps } from "./list-props";
+import { SectionTotal } from "./section-total";
+import { usePeriodSections } from "../hooks/use-period-sections";
+import { describeCredit } from "../model/credit-text";
+
+const MONTH_COUNT = 12;
+
+/** Lists the missed periods among the used ones, so that a row keeps its position once logged. */
+function listPastPeriods(wallet: Wallet, today: LocalDate): PerkPeriod[] {
+  const range = { start: addMonths(today, -MONTH_COUNT), end: addDays(today, -1) };
+  const missedKeys = new Set(listMissedPeriods(wallet, range).map(getPeriodKey));
+  return listTrackedPeriods(wallet, range).filter(
+    (period) => !period.isOpen || missedKeys.has(getPeriodKey(period)),
+  );
+}
+
+export function MissedList({ perks, noResults, onViewChange }: CreditListProps): ReactElement {
+  const wallet = useWallet();
+  const today = useToday();
+  const periods = useMemo(() => listPastPeriods(wallet, today), [wallet, today]);
+  const { sections, retainPeriod } = usePeriodSections(periods, perks);
+  const hint = (
+    <Text variant="caption" paddingHorizontal="$gutter" paddingTop={8}>
+      From the last {MONTH_COUNT} months. Used one after all? Log it.
+    </Text>
+  );
+  return (
+    <GroupedList
+      header={sections.length > 0 ? hint : undefined}
+      sections={[...sections].reverse()}
+      getItemKey={getPeriodKey}
+      renderItem={(period) => (
+        <CreditRow period={period} subtitle={describeCredit(period)} onClaimed={retainPeriod} />
+      )}
+      renderSectionHeader={({ deadline, items }) =>
+        deadline && (
+          <SectionHeader title={`Ended ${formatShortDate(deadline, today)}`}>
+            <SectionTotal amount={sumRemaining(items)} spokenSuffix="missed" />
+          </SectionHeader>
+        )
+      }
+      empty={
+        noResults ?? (
+          <EmptyState
+            icon="calendar-check-outline"
+            tone="success"
+            title="Nothing missed"
+            description="A credit that expires unused shows here, so you can log it if you only forgot."
+          >
+            <Button
+              variant="secondary"
+              label="See credits to use"
+              onPress={() => onViewChange("open")}
+            />
+          </EmptyState>
+        )
+      }
+    />
+  );
+}

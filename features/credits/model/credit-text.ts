@@ -1,0 +1,22 @@
+import { formatMoney } from "@/domain/money";
+import { getDefaultClaimAmount, type PerkPeriod } from "@/domain/perk-periods";
+import { formatQuantity } from "@/domain/text";
+import { formatFrequency } from "@/shared/perks/perk-labels";
+
+/** Undefined if nothing is left, or if the row's button already shows the period's full value. */
+function describeBalance(period: PerkPeriod): string | undefined {
+  if (!period.isOpen) {
+    return undefined;
+  }
+  if (period.perk.terms.certificate) {
+    return `${formatQuantity(period.remainingUseCount, "use")} left`;
+  }
+  return period.card.isEditable && getDefaultClaimAmount(period) === period.amount
+    ? undefined
+    : `${formatMoney(period.remaining)} left`;
+}
+
+/** Formats "Amex Gold · monthly" or "Amex Gold · $4 left". */
+export function describeCredit(period: PerkPeriod): string {
+  return `${period.card.label} · ${describeBalance(period) ?? formatFrequency(period.perk.terms)}`;
+}
