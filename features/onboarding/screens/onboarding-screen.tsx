@@ -1,8 +1,9 @@
 import { type ReactElement } from "react";
 import { useWindowDimensions } from "react-native";
 
+import { useRestoreBackup } from "@/shared/backup/use-restore-backup";
 import { CardIllustration } from "@/shared/cards/card-illustration";
-import { Button } from "@/shared/components/button";
+import { Button, TextButton } from "@/shared/components/button";
 import { IconList, type IconListItem } from "@/shared/components/icon-list";
 import { Column } from "@/shared/components/stack";
 import { Span, Text } from "@/shared/components/text";
@@ -34,11 +35,22 @@ const BENEFITS: readonly IconListItem[] = [
 
 export function OnboardingScreen(): ReactElement {
   const { isFinishing, finishOnboarding } = useOnboarding();
+  const restoreBackup = useRestoreBackup({ onRestored: finishOnboarding });
   const { height, fontScale } = useWindowDimensions();
   return (
     <HeroPage
       header={<Logo />}
-      actions={<Button label="Get started" isLoading={isFinishing} onPress={finishOnboarding} />}
+      actions={
+        <>
+          <Button label="Get started" isLoading={isFinishing} onPress={finishOnboarding} />
+          <TextButton
+            label="Restore from a backup"
+            color="text"
+            isDisabled={isFinishing}
+            onPress={restoreBackup}
+          />
+        </>
+      }
     >
       <Column flexGrow={1} gap={20} justifyContent="center">
         {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && <CardIllustration />}

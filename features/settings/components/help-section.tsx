@@ -33,7 +33,7 @@ export function HelpSection(): ReactElement {
         icon="credit-card-plus-outline"
         label="Card missing?"
         trailingIcon="arrow-top-right"
-        onPress={() => sendMail("Earnback: card missing")}
+        onPress={() => sendMail("Earnback: missing card")}
       />
       <MenuRow
         icon="restore"

@@ -5,11 +5,11 @@ import { useDispatch, useWallet } from "@/core/store/hooks";
 import { updateSettings } from "@/domain/actions/settings";
 import { getReminderDays } from "@/domain/free-tier";
 import { type Settings } from "@/domain/schemas/wallet";
-import { formatQuantity } from "@/domain/text";
 import { ListGroup, MenuRow } from "@/shared/components/list";
 import { type Option } from "@/shared/components/option";
 import { reportResult } from "@/shared/feedback/toast-store";
 import { OptionSheet } from "@/shared/overlays/option-sheet";
+import { formatLeadTime } from "@/shared/reminders/reminder-labels";
 
 const APPEARANCE_OPTIONS: readonly Option<Settings["appearance"]>[] = [
   { value: "system", label: "System", description: "Matches your phone", icon: "cellphone" },
@@ -23,14 +23,13 @@ export function PreferencesSection(): ReactElement {
   const wallet = useWallet();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { appearance = "system", notificationsGranted } = wallet.settings;
-  const leadTime = `${formatQuantity(getReminderDays(wallet), "day")} before`;
   return (
     <>
       <ListGroup>
         <MenuRow
           icon="bell-outline"
           label="Remind me"
-          value={notificationsGranted ? leadTime : "Off"}
+          value={notificationsGranted ? formatLeadTime(getReminderDays(wallet)) : "Off"}
           onPress={() => navigation.navigate("Reminders")}
         />
         <MenuRow

@@ -2,7 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactElement } from "react";
 
 import { useToday, useWallet } from "@/core/store/hooks";
+import { listOpenCards } from "@/domain/held-cards";
 import { type Person } from "@/domain/schemas/wallet";
+import { findBonus, getBonusStatus } from "@/domain/signup-bonuses";
 import { ListGroup, MenuRow } from "@/shared/components/list";
 
 /** The number of characters that fit beside the row's label on a small phone. */
@@ -19,10 +21,11 @@ function describeHousehold(persons: readonly Person[]): string {
 export function WalletSection(): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
-  const { persons, pointValuations, signupBonuses } = useWallet();
-  const activeBonusCount = signupBonuses.filter(
-    (bonus) => bonus.spentSoFar < bonus.spendTarget && bonus.deadline >= today,
-  ).length;
+  const wallet = useWallet();
+  const { persons, pointValuations } = wallet;
+  const activeBonusCount = listOpenCards(wallet)
+    .flatMap((card) => findBonus(wallet, card.id) ?? [])
+    .filter((bonus) => getBonusStatus(bonus, today) === "active").length;
   return (
     <ListGroup>
       <MenuRow

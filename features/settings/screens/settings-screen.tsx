@@ -8,6 +8,7 @@ import { Text } from "@/shared/components/text";
 import { TabHeader } from "@/shared/layout/headers";
 import { Screen, ScreenScroll } from "@/shared/layout/screen";
 
+import { BackupSection } from "../components/backup-section";
 import { HelpSection } from "../components/help-section";
 import { PreferencesSection } from "../components/preferences-section";
 import { PremiumCard } from "../components/premium-card";
@@ -25,6 +26,9 @@ export function SettingsScreen(): ReactElement {
         </SettingsSection>
         <SettingsSection title="Preferences">
           <PreferencesSection />
+        </SettingsSection>
+        <SettingsSection title="Your data stays on this phone">
+          <BackupSection />
         </SettingsSection>
         <SettingsSection title="Help">
           <HelpSection />
