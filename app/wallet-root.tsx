@@ -3,6 +3,7 @@ import { useLayoutEffect, type ReactElement } from "react";
 import { useServices } from "@/core/services/services";
 import { startDeviceSync } from "@/core/store/device-sync";
 import { useWalletState, useWalletStore } from "@/core/store/hooks";
+import { startReminderWidgetSync } from "@/core/store/reminder-widget-sync";
 import { PerkSheetHost } from "@/features/perk-sheet/components/perk-sheet-host";
 import { ErrorBoundary } from "@/features/recovery/components/error-boundary";
 import { type Toast } from "@/shared/feedback/toast-store";
@@ -20,6 +21,7 @@ export function WalletRoot(): ReactElement {
   const hasSaveFailed = useWalletState((state) => state.hasSaveFailed);
 
   useLayoutEffect(() => startDeviceSync(store, services), [store, services]);
+  useLayoutEffect(() => startReminderWidgetSync(store, services), [store, services]);
 
   const saveFailureToast: Toast = {
     kind: "error",
