@@ -1,0 +1,51 @@
+import { fromZonedTime } from "date-fns-tz/fromZonedTime";
+import { type WidgetTimelineEntry } from "expo-widgets";
+
+import { WIDGET_URL } from "@/core/services/widget-publisher";
+import { addDays } from "@/domain/dates";
+import { getWidgetContent, type WidgetContent } from "@/domain/widget-content";
+import { SNAPSHOT_LIFETIME_DAYS, type WidgetSnapshot } from "@/domain/widget-snapshot";
+
+import { type TimelineProps } from "./ios-widget";
+import { createHomeScreenLayout } from "../layout/home-screen-layout";
+import {
+  createCircularLayout,
+  createInlineLayout,
+  createRectangularLayout,
+} from "../layout/lock-screen-layouts";
+import { WIDGET_PALETTES } from "../layout/widget-palettes";
+import { formatSpokenSummary } from "../layout/widget-text";
+
+/** The props are stored in `UserDefaults`, which rejects null. The sizes are a 390-point phone's. */
+function createTimelineProps(content: WidgetContent): TimelineProps {
+  return {
+    layouts: {
+      systemSmall: createHomeScreenLayout(content, { width: 126, height: 126 }),
+      systemMedium: createHomeScreenLayout(content, { width: 306, height: 126 }),
+      systemLarge: createHomeScreenLayout(content, { width: 306, height: 322 }),
+      accessoryCircular: createCircularLayout(content),
+      accessoryRectangular: createRectangularLayout(content),
+      accessoryInline: createInlineLayout(content),
+    },
+    palettes: WIDGET_PALETTES,
+    spokenSummary: formatSpokenSummary(content),
+    url: WIDGET_URL,
+  };
+}
+
+/**
+ * Returns one entry for each local midnight of the snapshot's lifetime, from today's, and a last
+ * one for the stale state. The widget extension only replays stored entries.
+ */
+export function createWidgetTimeline(
+  snapshot: WidgetSnapshot,
+  timeZone: string,
+): WidgetTimelineEntry<TimelineProps>[] {
+  return Array.from({ length: SNAPSHOT_LIFETIME_DAYS + 2 }, (_entry, dayIndex) => {
+    const date = addDays(snapshot.createdOn, dayIndex);
+    return {
+      date: fromZonedTime(`${date}T00:00`, timeZone),
+      props: createTimelineProps(getWidgetContent(snapshot, date)),
+    };
+  });
+}
