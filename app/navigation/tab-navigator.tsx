@@ -7,6 +7,7 @@ import { type ReactElement } from "react";
 import { type TabParamList } from "@/core/navigation/routes";
 import { CreditsScreen } from "@/features/credits/screens/credits-screen";
 import { InsightsScreen } from "@/features/insights/screens/insights-screen";
+import { useRecapAutoOpen } from "@/features/recap/hooks/use-recap-auto-open";
 import { SettingsScreen } from "@/features/settings/screens/settings-screen";
 import { WalletScreen } from "@/features/wallet/screens/wallet-screen";
 import { WhichCardScreen } from "@/features/which-card/screens/which-card-screen";
@@ -26,6 +27,7 @@ function createTabOptions(title: string, icon: IconName): BottomTabNavigationOpt
 }
 
 export function TabNavigator(): ReactElement {
+  useRecapAutoOpen();
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}

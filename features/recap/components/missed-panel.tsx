@@ -1,0 +1,61 @@
+import { type ReactElement } from "react";
+
+import { type PerkPeriod } from "@/domain/perk-periods";
+import { TextButton } from "@/shared/components/button";
+import { Column, Row } from "@/shared/components/stack";
+import { Text } from "@/shared/components/text";
+import { useWidthClass } from "@/shared/layout/width-class";
+import { ClaimButton } from "@/shared/perks/claim-button";
+import { getPeriodKey } from "@/shared/perks/perk-labels";
+
+import { EmptyPanel, RecapPanel } from "./recap-panel";
+import { useMissedRows } from "../hooks/use-missed-rows";
+
+function MissedRow({ period }: { readonly period: PerkPeriod }): ReactElement {
+  const isStacked = useWidthClass() === "stacked";
+  return (
+    <Row minHeight={52} columnGap={10} paddingVertical={4} flexWrap="wrap" alignContent="center">
+      <Column flex={1} minWidth={isStacked ? "100%" : "50%"}>
+        <Text>{period.perk.terms.title}</Text>
+        <Text variant="footnote">{period.card.label}</Text>
+      </Column>
+      <ClaimButton period={period} />
+    </Row>
+  );
+}
+
+interface MissedPanelProps {
+  readonly monthName: string;
+  readonly periods: readonly PerkPeriod[];
+  readonly onSeeAll: () => void;
+}
+
+export function MissedPanel({ monthName, periods, onSeeAll }: MissedPanelProps): ReactElement {
+  const { rows, nextPageRowCount, showNextPage } = useMissedRows(periods);
+  if (rows.length === 0) {
+    return (
+      <EmptyPanel
+        icon="check-circle-outline"
+        title="Nothing missed"
+        description={`No credit expired unused in ${monthName}.`}
+      />
+    );
+  }
+  const isAllLogged = periods.length === 0;
+  return (
+    <RecapPanel title="Missed" periods={periods} totalColor={isAllLogged ? "success" : "warning"}>
+      <Text variant="caption" marginBottom={4}>
+        {isAllLogged ? `All logged for ${monthName}.` : "Used one of these? Log it."}
+      </Text>
+      {rows.map((period) => (
+        <MissedRow key={getPeriodKey(period)} period={period} />
+      ))}
+      <Row columnGap={12} marginBottom={2} flexWrap="wrap" justifyContent="space-between">
+        {nextPageRowCount > 0 && (
+          <TextButton label={`Show ${nextPageRowCount} more`} onPress={showNextPage} />
+        )}
+        <TextButton label="See all missed" onPress={onSeeAll} />
+      </Row>
+    </RecapPanel>
+  );
+}
