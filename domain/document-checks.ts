@@ -7,7 +7,7 @@ import { type WalletDocument } from "./schemas/wallet";
 import { serializePerkKey, type PerkKey } from "./wallet";
 
 /** A document in which every available snapshot is present. */
-type CompleteDocument = WalletDocument & { cardSnapshots: CatalogCard[] };
+export type CompleteDocument = WalletDocument & { cardSnapshots: CatalogCard[] };
 
 const getId = ({ id }: { id: string }): string => id;
 

@@ -2,7 +2,7 @@ import * as z from "zod";
 
 import { groupBy } from "./collections";
 import { getEarlierDate, getLaterDate, toLocalDate } from "./dates";
-import { findExceededLimit, findInconsistency } from "./document-checks";
+import { findExceededLimit, findInconsistency, type CompleteDocument } from "./document-checks";
 import { listHeldCards, type HeldCard } from "./held-cards";
 import { getPerkPeriod } from "./perk-periods";
 import { createFailure, createSuccess, type Failure, type Result } from "./result";
@@ -34,10 +34,11 @@ export function createDamageFailure(cause: string): Failure {
 
 export const NOT_A_BACKUP = createFailure("not-a-backup", "This file isn’t an Earnback backup.");
 
-function describeInvalidPath([section, index, field]: readonly PropertyKey[]): string {
+function describeInvalidPath([section, index, ...keys]: readonly PropertyKey[]): string {
+  const field = keys.findLast((key) => typeof key === "string");
   const sectionName = SECTION_NAMES[String(section)] ?? String(section);
   return typeof index === "number" && field !== undefined
-    ? `entry ${index + 1} of its ${sectionName} has no valid “${String(field)}”`
+    ? `entry ${index + 1} of its ${sectionName} has no valid “${field}”`
     : `its ${sectionName} can’t be read`;
 }
 
@@ -97,17 +98,25 @@ function collectSnapshots(
   );
 }
 
-/** Validates the version, shape, limits and references of parsed `json` and builds its wallet. */
-export function decodeWallet(json: unknown, catalog: readonly CatalogCard[]): Result<Wallet> {
-  const version = versionSchema.safeParse(json);
-  if (!version.success) {
+/** Refuses parsed `json` that has no format version, or one that this release does not know. */
+export function checkVersion(json: unknown): Failure | undefined {
+  const version = versionSchema.safeParse(json).data?.schemaVersion;
+  if (version === undefined) {
     return NOT_A_BACKUP;
   }
-  if (version.data.schemaVersion > SCHEMA_VERSION) {
-    return createFailure(
-      "newer-version",
-      "This backup is from a newer version of Earnback. Update the app, then try again.",
-    );
+  return version > SCHEMA_VERSION
+    ? createFailure(
+        "newer-version",
+        "This backup is from a newer version of Earnback. Update the app, then try again.",
+      )
+    : undefined;
+}
+
+/** Validates the version, shape, limits and references of parsed `json` and builds its wallet. */
+export function decodeWallet(json: unknown, catalog: readonly CatalogCard[]): Result<Wallet> {
+  const versionFailure = checkVersion(json);
+  if (versionFailure) {
+    return versionFailure;
   }
   const { data: document, error } = walletDocumentSchema.safeParse(json);
   if (!document) {
@@ -124,13 +133,20 @@ export function decodeWallet(json: unknown, catalog: readonly CatalogCard[]): Re
     : createSuccess(buildWallet(document, cardSnapshots));
 }
 
-export function encodeWallet({
-  claimsByCardId,
-  ...records
-}: Wallet): z.input<typeof walletDocumentSchema> {
-  return walletDocumentSchema.encode({
-    ...records,
-    schemaVersion: SCHEMA_VERSION,
-    claims: [...claimsByCardId.values()].flat(),
-  });
+function buildDocument({ claimsByCardId, ...records }: Wallet): CompleteDocument {
+  return { ...records, schemaVersion: SCHEMA_VERSION, claims: [...claimsByCardId.values()].flat() };
+}
+
+/** Throws if `decodeWallet` would refuse `wallet` for a limit, a duplicate or a reference. */
+export function assertDecodable(wallet: Wallet): void {
+  const document = buildDocument(wallet);
+  const defect = findExceededLimit(document) ?? findInconsistency(document);
+  if (defect) {
+    throw new Error(`The wallet would not load again: ${defect}`);
+  }
+}
+
+/** Throws if a record of `wallet` does not match its schema. */
+export function encodeWallet(wallet: Wallet): z.input<typeof walletDocumentSchema> {
+  return walletDocumentSchema.encode(buildDocument(wallet));
 }

@@ -1,12 +1,18 @@
 import * as z from "zod";
 
+import { type KeyValueStorage } from "@/core/services/key-value-storage";
 import { type Services } from "@/core/services/services";
-import { createFailure, createSuccess, type Result } from "@/domain/result";
+import { createFailure, createSuccess, mapResult, type Result } from "@/domain/result";
 import { claimSchema, SCHEMA_VERSION, type Claim } from "@/domain/schemas/wallet";
 import { type Wallet } from "@/domain/wallet";
-import { decodeWallet, encodeWallet } from "@/domain/wallet-document";
+import {
+  assertDecodable,
+  checkVersion,
+  decodeWallet,
+  encodeWallet,
+} from "@/domain/wallet-document";
 
-import { writeJson } from "./json-values";
+import { readJson, writeJson } from "./json-values";
 
 export const ROOT_KEY = "earnback/wallet";
 const CLAIM_KEY_PREFIX = "earnback/claims/";
@@ -17,36 +23,74 @@ const rootSchema = z.looseObject({
   claimKeys: z.array(z.object({ userCardId: z.string(), key: z.string() })),
 });
 
-type Dependencies = Pick<Services, "storage" | "createId">;
+/** The wallet's claim list that each storage key holds. Lists are compared by identity. */
+type ClaimListsByKey = Map<string, Claim[] | undefined>;
 
-/** The storage key of each claim list, by identity, that the stored root names. */
-type ClaimListKeys = ReadonlyMap<readonly Claim[] | undefined, string>;
+interface StoredWallet {
+  readonly wallet: Wallet;
+  readonly claimLists: ClaimListsByKey;
+}
 
 export interface WalletRepository {
   /** Returns null on a fresh install. Never writes and never rejects. */
   loadWallet(): Promise<Result<Wallet | null>>;
-  /** Rejects unless `wallet` is stored. Calls must not overlap. */
+  /** Rejects unless `wallet` is stored. Must not overlap another save or a load. */
   saveWallet(wallet: Wallet): Promise<void>;
   /** Returns every stored value by key, with null for one that cannot be read. */
   readRawData(): Promise<Record<string, string | null>>;
 }
 
-async function readClaimList({ storage }: Dependencies, key: string): Promise<unknown> {
-  const text = await storage.getItem(key);
-  if (text === null) {
-    throw new Error(`The wallet names key=${key}, which is not in storage`);
+async function listClaimKeys(storage: KeyValueStorage): Promise<string[]> {
+  return (await storage.getAllKeys()).filter((key) => key.startsWith(CLAIM_KEY_PREFIX));
+}
+
+async function readClaimList(storage: KeyValueStorage, key: string): Promise<unknown[]> {
+  const claims = await readJson(storage, key);
+  if (!Array.isArray(claims)) {
+    throw new Error(`The root names key=${key}, which holds no claim list`);
   }
-  return JSON.parse(text);
+  return claims;
+}
+
+async function readStoredWallet(storage: KeyValueStorage): Promise<Result<StoredWallet | null>> {
+  const rootJson = await readJson(storage, ROOT_KEY);
+  if (rootJson === undefined && (await listClaimKeys(storage)).length > 0) {
+    throw new Error(`Storage has claim lists but no value for key=${ROOT_KEY}`);
+  }
+  if (rootJson === undefined || rootJson === null) {
+    return createSuccess(null);
+  }
+  const versionFailure = checkVersion(rootJson);
+  if (versionFailure) {
+    return versionFailure;
+  }
+  const { claimKeys, ...records } = rootSchema.parse(rootJson);
+  const claims = await Promise.all(claimKeys.map(({ key }) => readClaimList(storage, key)));
+  return mapResult(decodeWallet({ ...records, claims: claims.flat() }, []), (wallet) => ({
+    wallet,
+    claimLists: new Map(
+      claimKeys.map(({ userCardId, key }) => [key, wallet.claimsByCardId.get(userCardId)]),
+    ),
+  }));
+}
+
+/** While the cards are those of `previous`, only the changed claim lists need the check. */
+function assertChangesDecodable(wallet: Wallet, previous: Wallet | undefined): void {
+  const hasSameCards =
+    wallet.userCards === previous?.userCards && wallet.cardSnapshots === previous.cardSnapshots;
+  const uncheckedLists = [...wallet.claimsByCardId].filter(
+    ([userCardId, claims]) => !hasSameCards || claims !== previous.claimsByCardId.get(userCardId),
+  );
+  assertDecodable({ ...wallet, claimsByCardId: new Map(uncheckedLists) });
 }
 
 /** A failure here loses nothing, and the next save removes the same keys. */
 async function removeUnusedKeys(
-  { storage }: Dependencies,
+  storage: KeyValueStorage,
   usedKeys: ReadonlySet<string>,
 ): Promise<void> {
   try {
-    const keys = await storage.getAllKeys();
-    const unusedKeys = keys.filter((key) => key.startsWith(CLAIM_KEY_PREFIX) && !usedKeys.has(key));
+    const unusedKeys = (await listClaimKeys(storage)).filter((key) => !usedKeys.has(key));
     if (unusedKeys.length > 0) {
       await storage.multiRemove(unusedKeys);
     }
@@ -55,69 +99,88 @@ async function removeUnusedKeys(
   }
 }
 
+async function readRawData(storage: KeyValueStorage): Promise<Record<string, string | null>> {
+  const entries = (await storage.getAllKeys()).map(
+    async (key) => [key, await storage.getItem(key).catch(() => null)] as const,
+  );
+  return Object.fromEntries(await Promise.all(entries));
+}
+
 /**
  * Stores a wallet as one root value that names one key for each card's claims. A save writes the
  * changed claim lists under new keys and the root last, so an interrupted save leaves the old
  * wallet or the new one.
  */
-export function createWalletRepository(dependencies: Dependencies): WalletRepository {
-  const { storage, createId } = dependencies;
-  let storedKeys: ClaimListKeys = new Map();
+export function createWalletRepository({
+  storage,
+  createId,
+}: Pick<Services, "storage" | "createId">): WalletRepository {
+  /** The lists that the stored root may name. Undefined until a load or a save succeeds. */
+  let storedLists: ClaimListsByKey | undefined;
+  let storedWallet: Wallet | undefined;
+  let isFreshInstall = false;
+  let hasLoadFailed = false;
 
-  async function readWallet(): Promise<Result<Wallet | null>> {
-    const rootText = await storage.getItem(ROOT_KEY);
-    if (rootText === null) {
-      return createSuccess(null);
+  async function loadWallet(): Promise<Result<Wallet | null>> {
+    try {
+      const result = await readStoredWallet(storage);
+      if (!result.ok) {
+        return result;
+      }
+      // After a failed read, iOS reports the key as missing until the app restarts.
+      if (result.value === null && hasLoadFailed) {
+        throw new Error(`The value for key=${ROOT_KEY} is missing after a failed read`);
+      }
+      storedLists = result.value?.claimLists ?? new Map();
+      storedWallet = result.value?.wallet;
+      isFreshInstall = result.value === null;
+      return createSuccess(storedWallet ?? null);
+    } catch (error) {
+      console.warn("Failed to load the wallet", error);
+      hasLoadFailed = true;
+      return createFailure("storage-failed", "Your saved wallet couldn’t be read.");
     }
-    const rootJson: unknown = JSON.parse(rootText);
-    const root = rootSchema.safeParse(rootJson).data;
-    if (!root) {
-      // decodeWallet tells a newer format from a damaged one.
-      return decodeWallet(rootJson, []);
-    }
-    const claimLists = await Promise.all(
-      root.claimKeys.map(({ key }) => readClaimList(dependencies, key)),
-    );
-    const result = decodeWallet({ ...root, claims: claimLists.flat() }, []);
-    if (result.ok) {
-      const { claimsByCardId } = result.value;
-      storedKeys = new Map(
-        root.claimKeys.map(({ userCardId, key }) => [claimsByCardId.get(userCardId), key]),
-      );
-    }
-    return result;
   }
 
-  return {
-    loadWallet: () =>
-      readWallet().catch((error: unknown) => {
-        console.warn("Failed to load the wallet", error);
-        return createFailure("storage-failed", "Your saved wallet couldn’t be read.");
-      }),
+  async function writeClaimList(claims: Claim[]): Promise<string> {
+    const key = `${CLAIM_KEY_PREFIX}${createId()}`;
+    await writeJson(storage, key, claimListSchema.encode(claims));
+    return key;
+  }
 
-    async saveWallet(wallet) {
-      const nextKeys = new Map<readonly Claim[], string>();
-      const claimKeys = [];
-      for (const [userCardId, claims] of wallet.claimsByCardId) {
-        const key = storedKeys.get(claims) ?? `${CLAIM_KEY_PREFIX}${createId()}`;
-        if (!storedKeys.has(claims)) {
-          await writeJson(storage, key, claimListSchema.encode(claims));
-        }
-        nextKeys.set(claims, key);
-        claimKeys.push({ userCardId, key });
+  async function writeWallet(wallet: Wallet): Promise<void> {
+    assertChangesDecodable(wallet, storedWallet);
+    const records = encodeWallet({ ...wallet, claimsByCardId: new Map() });
+    if (isFreshInstall) {
+      // A null root distinguishes an interrupted first save from a lost root.
+      await writeJson(storage, ROOT_KEY, null);
+      isFreshInstall = false;
+    }
+    const keysByList = new Map([...(storedLists ?? [])].map(([key, claims]) => [claims, key]));
+    const nextLists: ClaimListsByKey = new Map();
+    const claimKeys = [];
+    for (const [userCardId, claims] of wallet.claimsByCardId) {
+      const key = keysByList.get(claims) ?? (await writeClaimList(claims));
+      nextLists.set(key, claims);
+      claimKeys.push({ userCardId, key });
+    }
+    // The root write can take effect and still reject, so both sets of keys stay until it resolves.
+    storedLists &&= new Map([...storedLists, ...nextLists]);
+    await writeJson(storage, ROOT_KEY, { ...records, claims: undefined, claimKeys });
+    storedLists = nextLists;
+    storedWallet = wallet;
+  }
+
+  async function saveWallet(wallet: Wallet): Promise<void> {
+    try {
+      await writeWallet(wallet);
+    } finally {
+      // Also after a failure, so that partial saves cannot fill the storage.
+      if (storedLists) {
+        await removeUnusedKeys(storage, new Set(storedLists.keys()));
       }
-      const records = encodeWallet({ ...wallet, claimsByCardId: new Map() });
-      await writeJson(storage, ROOT_KEY, { ...records, claims: undefined, claimKeys });
-      storedKeys = nextKeys;
-      await removeUnusedKeys(dependencies, new Set(nextKeys.values()));
-    },
+    }
+  }
 
-    async readRawData() {
-      const keys = await storage.getAllKeys();
-      const entries = keys.map(
-        async (key) => [key, await storage.getItem(key).catch(() => null)] as const,
-      );
-      return Object.fromEntries(await Promise.all(entries));
-    },
-  };
+  return { loadWallet, saveWallet, readRawData: () => readRawData(storage) };
 }
