@@ -1,13 +1,16 @@
+import { applyDeviceSettings } from "./actions/settings";
 import { sumBy } from "./collections";
+import { type LocalDate } from "./dates";
 import { LIMITS } from "./limits";
 import { createFailure, type Failure, type Result } from "./result";
 import { type CatalogCard } from "./schemas/catalog";
+import { type Settings } from "./schemas/wallet";
 import { formatList, formatQuantity } from "./text";
 import { type Wallet } from "./wallet";
 import { createDamageFailure, decodeWallet, encodeWallet, NOT_A_BACKUP } from "./wallet-document";
 
-/** Recognises a backup that is no longer valid JSON by one of its top-level keys. */
-const BACKUP_KEY_PATTERN = /"(schemaVersion|exportedAt|userCards|cardSnapshots|claims)"\s*:/;
+/** Recognises a backup without valid JSON or a valid version by one of its keys. */
+const BACKUP_KEY_PATTERN = /"(persons|userCards|userCardId|perkStates|cardSnapshots)"\s*:/;
 
 export function checkBackupSize(byteCount: number): Failure | undefined {
   return byteCount > LIMITS.backupBytes
@@ -24,22 +27,39 @@ export function parseBackup(text: string, catalog: readonly CatalogCard[]): Resu
   if (sizeFailure) {
     return sizeFailure;
   }
+  // trim() also removes a byte-order mark, which JSON.parse refuses.
+  const jsonText = text.trim();
+  if (jsonText === "") {
+    return createFailure("not-a-backup", "This file is empty. It may not have finished copying.");
+  }
   let json: unknown;
   try {
-    // trim() also removes a byte-order mark, which JSON.parse refuses.
-    json = JSON.parse(text.trim());
+    json = JSON.parse(jsonText);
   } catch {
     return BACKUP_KEY_PATTERN.test(text)
       ? createDamageFailure("it is cut short or was changed")
       : NOT_A_BACKUP;
   }
-  return decodeWallet(json, catalog);
+  const result = decodeWallet(json, catalog);
+  return result === NOT_A_BACKUP && BACKUP_KEY_PATTERN.test(text)
+    ? createDamageFailure("it has no valid “schemaVersion”")
+    : result;
 }
 
 /** Returns the text of a backup file. `exportedAt` is an ISO 8601 instant. */
 export function serializeBackup(wallet: Wallet, exportedAt: string): string {
   const { schemaVersion, ...records } = encodeWallet(wallet);
   return JSON.stringify({ schemaVersion, exportedAt, ...records });
+}
+
+/** Returns `backup` with this device's own settings and with no recap due this month. */
+export function createRestoredWallet(
+  backup: Wallet,
+  deviceSettings: Settings,
+  today: LocalDate,
+): Wallet {
+  const settings = { ...backup.settings, lastRecapMonth: today.slice(0, 7) };
+  return applyDeviceSettings({ ...backup, settings }, deviceSettings);
 }
 
 /** Formats "3 cards and 20 claims", adding the people of a household. Undone claims do not count. */

@@ -1,3 +1,4 @@
+import { shallow } from "zustand/shallow";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { CATALOG } from "@/catalog/catalog";
@@ -5,6 +6,7 @@ import { type Services } from "@/core/services/services";
 import { type WalletRepository } from "@/core/storage/wallet-repository";
 import { refreshWallet } from "@/domain/actions/refresh-wallet";
 import { applyDeviceSettings } from "@/domain/actions/settings";
+import { createRestoredWallet } from "@/domain/backup";
 import { type LocalDate } from "@/domain/dates";
 import { type Result } from "@/domain/result";
 import { type Wallet, type WalletAction } from "@/domain/wallet";
@@ -39,15 +41,21 @@ export function createWalletStore(
   repository: WalletRepository,
   services: Pick<Services, "clock" | "createId">,
 ): WalletStore {
-  let savedWallet = storedWallet;
+  /** Undefined after a failed save, which may or may not have reached storage. */
+  let savedWallet: Wallet | undefined = storedWallet;
+
+  async function saveWallet(wallet: Wallet): Promise<void> {
+    savedWallet = undefined;
+    await repository.saveWallet(wallet);
+    savedWallet = wallet;
+  }
 
   return createStore<WalletState>((set, get) => {
     const saveTask = createSerialTask(async () => {
       const { wallet } = get();
       try {
         if (wallet !== savedWallet) {
-          await repository.saveWallet(wallet);
-          savedWallet = wallet;
+          await saveWallet(wallet);
           set({ hasSaveFailed: false });
         }
       } catch (error) {
@@ -78,11 +86,18 @@ export function createWalletStore(
       },
       replaceWallet: (importedWallet) =>
         saveTask.runExclusive(async () => {
-          const deviceWallet = applyDeviceSettings(importedWallet, get().wallet.settings);
-          const wallet = refreshWallet(deviceWallet, CATALOG, createActionContext(services));
-          await repository.saveWallet(wallet);
-          savedWallet = wallet;
-          set({ wallet, hasSaveFailed: false });
+          const context = createActionContext(services);
+          const restored = createRestoredWallet(
+            importedWallet,
+            get().wallet.settings,
+            context.today,
+          );
+          const wallet = refreshWallet(restored, CATALOG, context);
+          await saveWallet(wallet);
+          // The entitlement or the permission can change while the save is running.
+          const latest = applyDeviceSettings(wallet, get().wallet.settings);
+          commitWallet(shallow(latest.settings, wallet.settings) ? wallet : latest, context.today);
+          set({ hasSaveFailed: false });
         }),
       refreshToday() {
         const context = createActionContext(services);
