@@ -4,10 +4,10 @@ import { type Services } from "@/core/services/services";
 import { createWalletRepository } from "@/core/storage/wallet-repository";
 import { createActionContext } from "@/core/store/action-context";
 import { createWalletStore, type WalletStore } from "@/core/store/wallet-store";
-import { applyDeviceSettings } from "@/domain/actions/settings";
+import { createRestoredWallet } from "@/domain/backup";
 import { createSuccess, mapResult, type Result } from "@/domain/result";
 import { createWallet, type Wallet } from "@/domain/wallet";
-import { type RecoveryActions } from "@/features/recovery/screens/recovery-screen";
+import { type RecoveryActions } from "@/features/recovery/hooks/use-recovery-screen";
 
 interface Startup extends RecoveryActions {
   /** Undefined until the first load ends. A failure has no store, so nothing can write. */
@@ -36,10 +36,17 @@ export function useStartup(services: Services): Startup {
     void loadWallet();
   }, [loadWallet]);
 
+  useEffect(() => {
+    services.backupFiles
+      .deleteSharedCopy()
+      .catch((error: unknown) => console.warn("Failed to delete the last export's copy", error));
+  }, [services]);
+
   async function overwriteWallet(backup?: Wallet): Promise<void> {
-    const emptyWallet = createWallet(createActionContext(services));
+    const context = createActionContext(services);
+    const emptyWallet = createWallet(context);
     const wallet = backup
-      ? applyDeviceSettings(backup, { ...emptyWallet.settings, hasOnboarded: true })
+      ? createRestoredWallet(backup, { ...emptyWallet.settings, hasOnboarded: true }, context.today)
       : emptyWallet;
     await repository.saveWallet(wallet);
     setStoreResult(createSuccess(createWalletStore(wallet, repository, services)));

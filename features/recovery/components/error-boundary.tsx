@@ -1,8 +1,6 @@
 import { Component, type ReactNode } from "react";
 
-import { Button } from "@/shared/components/button";
-import { EmptyState } from "@/shared/components/empty-state";
-import { Screen, ScreenScroll } from "@/shared/layout/screen";
+import { CrashScreen } from "../screens/crash-screen";
 
 interface ErrorBoundaryState {
   readonly hasError: boolean;
@@ -17,22 +15,10 @@ export class ErrorBoundary extends Component<{ readonly children: ReactNode }, E
   }
 
   render(): ReactNode {
-    if (!this.state.hasError) {
-      return this.props.children;
-    }
-    return (
-      <Screen>
-        <ScreenScroll contentContainerStyle={{ justifyContent: "center" }}>
-          <EmptyState
-            icon="alert-circle-outline"
-            tone="danger"
-            title="Something went wrong"
-            description="This screen couldn’t be shown. Your cards and claims are still on this phone."
-          >
-            <Button label="Back to Wallet" onPress={() => this.setState({ hasError: false })} />
-          </EmptyState>
-        </ScreenScroll>
-      </Screen>
+    return this.state.hasError ? (
+      <CrashScreen onReset={() => this.setState({ hasError: false })} />
+    ) : (
+      this.props.children
     );
   }
 }

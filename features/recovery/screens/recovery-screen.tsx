@@ -1,33 +1,83 @@
-import { type ReactElement } from "react";
+import { type ComponentProps, type ReactElement } from "react";
 
 import { type DomainError } from "@/domain/result";
-import { type Wallet } from "@/domain/wallet";
+import { Banner } from "@/shared/components/banner";
 import { Button } from "@/shared/components/button";
 import { EmptyState } from "@/shared/components/empty-state";
-import { Screen } from "@/shared/layout/screen";
+import { ListGroup, MenuRow } from "@/shared/components/list";
+import { Column } from "@/shared/components/stack";
+import { Screen, ScreenScroll } from "@/shared/layout/screen";
 
-export interface RecoveryActions {
-  /** Loads the stored wallet again and resolves with whether it opened. */
-  readonly loadWallet: () => Promise<boolean>;
-  /** Replaces the stored data with `backup`, or with an empty wallet. Rejects if the save fails. */
-  readonly overwriteWallet: (backup?: Wallet) => Promise<void>;
-  readonly readRawData: () => Promise<Record<string, string | null>>;
+import { useRecoveryScreen, type RecoveryActions } from "../hooks/use-recovery-screen";
+
+interface Explanation extends ComponentProps<typeof EmptyState> {
+  /** Shown after a retry fails. */
+  readonly nextStep: string;
 }
+
+const UNREADABLE: Explanation = {
+  icon: "wallet-outline",
+  tone: "warning",
+  title: "Your wallet didn’t open",
+  description:
+    "Earnback couldn’t read the cards and claims stored on this phone. It won’t change them until you choose what to do.",
+  nextStep: "Close Earnback completely and open it again. If that doesn’t help, restore a backup.",
+};
+
+const NEWER_VERSION: Explanation = {
+  icon: "cellphone-arrow-down",
+  tone: "primary",
+  title: "Earnback needs an update",
+  description:
+    "Your wallet was stored by a newer version of Earnback. Update the app to open it, with everything as you left it.",
+  nextStep: "Install the latest Earnback from your app store, then open it again.",
+};
 
 export function RecoveryScreen({
   error,
-  loadWallet,
+  ...actions
 }: RecoveryActions & { readonly error: DomainError }): ReactElement {
+  const { retryStatus, destinationDialog, retryLoad, exportRawData, restoreBackup, confirmReset } =
+    useRecoveryScreen(actions);
+  const { nextStep, ...explanation } = error.code === "newer-version" ? NEWER_VERSION : UNREADABLE;
   return (
     <Screen>
-      <EmptyState
-        icon="database-alert-outline"
-        tone="warning"
-        title="Your wallet didn’t open"
-        description={error.message}
-      >
-        <Button label="Try again" onPress={loadWallet} />
-      </EmptyState>
+      <ScreenScroll contentContainerStyle={{ justifyContent: "center" }}>
+        <EmptyState {...explanation} />
+        <Button label="Try again" isLoading={retryStatus === "loading"} onPress={retryLoad} />
+        {retryStatus === "failed" && (
+          <Column role="alert" aria-live="polite">
+            <Banner
+              tone="warning"
+              icon="alert-circle-outline"
+              title="It still won’t open"
+              description={nextStep}
+            />
+          </Column>
+        )}
+        <ListGroup>
+          <MenuRow
+            icon="tray-arrow-up"
+            label="Save the raw data"
+            description="Keep a copy before you replace it"
+            onPress={exportRawData}
+          />
+          <MenuRow
+            icon="tray-arrow-down"
+            label="Restore from a backup"
+            description="Use a file you exported earlier"
+            onPress={restoreBackup}
+          />
+          <MenuRow
+            icon="trash-can-outline"
+            label="Start over"
+            description="Erase this wallet and begin again"
+            isDestructive
+            onPress={confirmReset}
+          />
+        </ListGroup>
+      </ScreenScroll>
+      {destinationDialog}
     </Screen>
   );
 }
