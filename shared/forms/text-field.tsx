@@ -6,7 +6,7 @@ import { FONT_FAMILIES } from "@/config/design-tokens";
 import { Icon, type IconName } from "@/shared/components/icon";
 import { Text } from "@/shared/components/text";
 import { Touchable } from "@/shared/components/touchable";
-import { IsInSheetContext } from "@/shared/overlays/sheet";
+import { IsInSheetContext } from "@/shared/overlays/sheet-body";
 import { useColor } from "@/shared/theme/use-color";
 
 import { FieldBox, FieldFrame, type FieldProps } from "./field-frame";

@@ -1,13 +1,28 @@
 import { create } from "zustand";
 
-const useOpenSheetStore = create(() => ({ sheetCount: 0 }));
+/** The ids of the open sheets, the topmost last. */
+const useOpenSheetStore = create<{ readonly sheetIds: readonly string[] }>(() => ({
+  sheetIds: [],
+}));
 
-/** Counts a sheet as open until the returned function is called. */
-export function registerOpenSheet(): () => void {
-  useOpenSheetStore.setState(({ sheetCount }) => ({ sheetCount: sheetCount + 1 }));
-  return () => useOpenSheetStore.setState(({ sheetCount }) => ({ sheetCount: sheetCount - 1 }));
+/** Counts the sheet with `sheetId` as open until the returned function is called. */
+export function registerOpenSheet(sheetId: string): () => void {
+  useOpenSheetStore.setState(({ sheetIds }) => ({ sheetIds: [...sheetIds, sheetId] }));
+  return () =>
+    useOpenSheetStore.setState(({ sheetIds }) => ({
+      sheetIds: sheetIds.filter((id) => id !== sheetId),
+    }));
 }
 
 export function useIsSheetOpen(): boolean {
-  return useOpenSheetStore(({ sheetCount }) => sheetCount > 0);
+  return useOpenSheetStore(({ sheetIds }) => sheetIds.length > 0);
+}
+
+export function useSheetStatus(sheetId: string): "topmost" | "covered" | "closed" {
+  return useOpenSheetStore(({ sheetIds }) => {
+    if (sheetIds.at(-1) === sheetId) {
+      return "topmost";
+    }
+    return sheetIds.includes(sheetId) ? "covered" : "closed";
+  });
 }

@@ -1,121 +1,69 @@
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
-  BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from "@gorhom/bottom-sheet";
 import {
-  createContext,
   useCallback,
   useEffect,
+  useId,
   useLayoutEffect,
   useRef,
-  useState,
+  type PropsWithChildren,
   type ReactElement,
-  type ReactNode,
 } from "react";
-import { BackHandler, Keyboard, View } from "react-native";
+import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { GUTTER, RADII } from "@/config/design-tokens";
-import { IconButton } from "@/shared/components/button";
-import { Column, Row } from "@/shared/components/stack";
-import { Text } from "@/shared/components/text";
+import { RADII } from "@/config/design-tokens";
 import { useColor } from "@/shared/theme/use-color";
 
-import { registerOpenSheet } from "./open-sheets";
+import { registerOpenSheet, useSheetStatus } from "./open-sheets";
+import { SheetBody, type SheetBodyProps } from "./sheet-body";
 
-/** True inside a sheet, where text inputs must report their focus to it. */
-export const IsInSheetContext = createContext(false);
+/** Height left above the tallest sheet, so that a toast does not cover its header. */
+const TOAST_CLEARANCE = 66;
 
-interface SheetProps {
-  readonly title: string;
-  readonly subtitle?: string;
-  /** Shown before the title. */
-  readonly leading?: ReactNode;
-  /** One action, fixed under the scrolling body. */
-  readonly footer?: ReactNode;
+/** Past this distance a vertical drag moves the sheet and a horizontal one goes to its content. */
+const DRAG_THRESHOLD: [number, number] = [-8, 8];
+
+/**
+ * Hides all but the topmost sheet from screen readers. Absorbs touches while a sheet animates
+ * out, when a tap would repeat its action and a drag would reopen it without an owner.
+ */
+function SheetLayer({
+  sheetId,
+  children,
+}: PropsWithChildren<{ readonly sheetId: string }>): ReactElement {
+  const status = useSheetStatus(sheetId);
+  return (
+    <View
+      collapsable={false}
+      aria-hidden={status !== "topmost"}
+      style={[StyleSheet.absoluteFill, status === "closed" ? styles.closedLayer : styles.openLayer]}
+    >
+      {children}
+    </View>
+  );
+}
+
+interface SheetProps extends SheetBodyProps {
   /** Turns off drag-to-close, for when `onClose` may ask first and keep the sheet open. */
   readonly isDragLocked?: boolean;
-  /** Called on a drag, the backdrop, the Close button and Android's back button. */
-  readonly onClose: () => void;
-  readonly children: ReactNode;
-}
-
-function SheetHeader({
-  title,
-  subtitle,
-  leading,
-  onClose,
-}: Omit<SheetProps, "children">): ReactElement {
-  return (
-    <Row gap={12}>
-      {leading}
-      <Column flex={1}>
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
-        {subtitle !== undefined && <Text variant="caption">{subtitle}</Text>}
-      </Column>
-      <IconButton icon="close" label={`Close ${title}`} onPress={onClose} />
-    </Row>
-  );
-}
-
-function SheetBody({ footer, children, ...header }: SheetProps): ReactElement {
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, GUTTER);
-  const backgroundColor = useColor("background");
-  const [footerHeight, setFooterHeight] = useState(0);
-  return (
-    <IsInSheetContext value>
-      <View
-        role="dialog"
-        aria-modal
-        aria-label={header.title}
-        onAccessibilityEscape={header.onClose}
-        style={{ flex: 1 }}
-      >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <Column
-            gap={12}
-            paddingHorizontal="$gutter"
-            paddingBottom={(footer ? footerHeight : paddingBottom) + 4}
-          >
-            <SheetHeader {...header} />
-            {children}
-          </Column>
-        </BottomSheetScrollView>
-        {footer && (
-          <View
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={{
-              position: "absolute",
-              left: 0,
-              right: 0,
-              bottom: 0,
-              paddingHorizontal: GUTTER,
-              paddingTop: 10,
-              paddingBottom,
-              backgroundColor,
-            }}
-          >
-            {footer}
-          </View>
-        )}
-      </View>
-    </IsInSheetContext>
-  );
 }
 
 /**
  * A bottom sheet that is open for as long as it is mounted. Its content is drawn above the
  * navigator, so it sees the app's providers but not those between the screen and the sheet.
+ * New props reach the content one commit late, so bind text inputs with `FormTextField`.
  */
 export function Sheet(props: SheetProps): ReactElement {
   const { onClose, isDragLocked } = props;
+  const sheetId = useId();
   const modalRef = useRef<BottomSheetModal>(null);
   const onCloseRef = useRef<(() => void) | null>(null);
   const { top } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const backgroundColor = useColor("background");
   const borderColor = useColor("border");
 
@@ -135,7 +83,7 @@ export function Sheet(props: SheetProps): ReactElement {
     };
   }, []);
 
-  useEffect(() => registerOpenSheet(), []);
+  useLayoutEffect(() => registerOpenSheet(sheetId), [sheetId]);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
@@ -144,6 +92,11 @@ export function Sheet(props: SheetProps): ReactElement {
     });
     return () => subscription.remove();
   }, []);
+
+  const renderLayer = useCallback(
+    (layerProps: PropsWithChildren) => <SheetLayer {...layerProps} sheetId={sheetId} />,
+    [sheetId],
+  );
 
   const renderBackdrop = useCallback(
     (backdropProps: BottomSheetBackdropProps) => (
@@ -166,16 +119,14 @@ export function Sheet(props: SheetProps): ReactElement {
       accessible={false}
       stackBehavior="push"
       topInset={top + 8}
+      maxDynamicContentSize={height - top - TOAST_CLEARANCE}
+      activeOffsetY={DRAG_THRESHOLD}
+      failOffsetX={DRAG_THRESHOLD}
       enablePanDownToClose={!isDragLocked}
       keyboardBlurBehavior="restore"
+      containerComponent={renderLayer}
       backdropComponent={renderBackdrop}
-      backgroundStyle={{
-        backgroundColor,
-        borderColor,
-        borderWidth: 1,
-        marginHorizontal: -1,
-        borderRadius: RADII.sheet,
-      }}
+      backgroundStyle={[styles.background, { backgroundColor, borderColor }]}
       handleIndicatorStyle={{ width: 40, height: 5, backgroundColor: borderColor }}
       onDismiss={() => onCloseRef.current?.()}
     >
@@ -183,3 +134,9 @@ export function Sheet(props: SheetProps): ReactElement {
     </BottomSheetModal>
   );
 }
+
+const styles = StyleSheet.create({
+  openLayer: { pointerEvents: "box-none" },
+  closedLayer: { pointerEvents: "box-only" },
+  background: { borderWidth: 1, marginHorizontal: -1, borderRadius: RADII.sheet },
+});
