@@ -1,0 +1,56 @@
+import { useMemo, useState, type ReactElement } from "react";
+
+import { useWallet } from "@/core/store/hooks";
+import { listPerkHistory } from "@/domain/credit-lists";
+import { formatCount } from "@/domain/money";
+import { type PerkKey } from "@/domain/wallet";
+import { TextButton } from "@/shared/components/button";
+import { ListGroup, SectionHeader } from "@/shared/components/list";
+import { Column } from "@/shared/components/stack";
+import { Text } from "@/shared/components/text";
+
+import { HistoryRow, UndoableHistoryRow } from "./history-row";
+
+const INITIAL_ROW_COUNT = 3;
+const PAGE_SIZE = 20;
+
+interface ClaimHistoryProps {
+  readonly perkKey: PerkKey;
+  readonly isEditable: boolean;
+}
+
+export function ClaimHistory({ perkKey, isEditable }: ClaimHistoryProps): ReactElement {
+  const wallet = useWallet();
+  const claims = useMemo(() => listPerkHistory(wallet, perkKey), [wallet, perkKey]);
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const visibleClaims = claims.slice(0, rowCount);
+  return (
+    <Column marginTop={-12}>
+      <SectionHeader title="History">
+        {isEditable && visibleClaims.some((claim) => !claim.undone) && (
+          <Text variant="caption">Swipe or tap to undo</Text>
+        )}
+      </SectionHeader>
+      <ListGroup>
+        {claims.length === 0 && (
+          <Text color="$muted" padding={14}>
+            No claims yet
+          </Text>
+        )}
+        {visibleClaims.map((claim) =>
+          isEditable && !claim.undone ? (
+            <UndoableHistoryRow key={claim.id} claim={claim} />
+          ) : (
+            <HistoryRow key={claim.id} claim={claim} />
+          ),
+        )}
+        {claims.length > rowCount && (
+          <TextButton
+            label={`Show earlier (${formatCount(claims.length - rowCount)})`}
+            onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+          />
+        )}
+      </ListGroup>
+    </Column>
+  );
+}
