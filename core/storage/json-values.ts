@@ -16,7 +16,7 @@ export async function writeJson(
   key: string,
   value: unknown,
 ): Promise<void> {
-  const text = JSON.stringify(value).padEnd(MIN_VALUE_LENGTH);
+  const text = JSON.stringify(value).padStart(MIN_VALUE_LENGTH);
   const byteCount = new TextEncoder().encode(text).length;
   if (byteCount > MAX_VALUE_BYTES) {
     throw new ValueTooLargeError(
