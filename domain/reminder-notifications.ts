@@ -1,6 +1,6 @@
-import { fromZonedTime } from "date-fns-tz/fromZonedTime";
 import * as z from "zod";
 
+import { getZonedInstant } from "./cached-dates";
 import { groupBy } from "./collections";
 import { compareDates, type LocalDate } from "./dates";
 import { planReminders, REMINDER_HOUR, type Reminder, type ZonedInstant } from "./reminder-plan";
@@ -10,8 +10,6 @@ import { type Wallet } from "./wallet";
 
 /** iOS keeps only 64 pending notifications. */
 const MAX_NOTIFICATION_COUNT = 60;
-
-const FIRE_TIME = `${String(REMINDER_HOUR).padStart(2, "0")}:00`;
 
 /** What a tap opens. The OS stores it with the notification, so it can outlive its card. */
 export const tapTargetSchema = z.discriminatedUnion("kind", [
@@ -53,7 +51,7 @@ export function listNotifications(
     .map(([fireOn, reminders]) => ({
       ...describeReminders(reminders),
       fireOn,
-      fireAt: fromZonedTime(`${fireOn}T${FIRE_TIME}`, instant.timeZone).toISOString(),
+      fireAt: getZonedInstant(fireOn, REMINDER_HOUR, instant.timeZone),
       target: getTapTarget(reminders),
     }));
 }

@@ -1,5 +1,6 @@
 import { toZonedTime } from "date-fns-tz/toZonedTime";
 
+import { addDaysCached } from "./cached-dates";
 import {
   addDays,
   addMonths,
@@ -59,16 +60,6 @@ export interface BonusReminder {
 }
 
 export type Reminder = CreditReminder | FeeReminder | BonusReminder;
-
-/** Thousands of periods share a few deadlines, and `Date` is slow on Hermes. */
-const shiftedDateCache = new Map<string, LocalDate>();
-
-function addDaysCached(date: LocalDate, dayCount: number): LocalDate {
-  const cacheKey = `${date}/${dayCount}`;
-  const shiftedDate = shiftedDateCache.get(cacheKey) ?? addDays(date, dayCount);
-  shiftedDateCache.set(cacheKey, shiftedDate);
-  return shiftedDate;
-}
 
 /** Returns the twelve months from the first date whose fire time is still ahead. */
 function getPlanWindow({ now, timeZone }: ZonedInstant): DateWindow {

@@ -1,4 +1,5 @@
-import { compareDates, formatDate, type LocalDate } from "./dates";
+import { formatMonthDay } from "./cached-dates";
+import { compareDates } from "./dates";
 import { needsEnrollment } from "./held-cards";
 import { formatMoney } from "./money";
 import { sumRemaining, type PerkPeriod } from "./perk-periods";
@@ -13,14 +14,10 @@ export interface ReminderText {
   readonly body: string;
 }
 
-function formatDeadline(date: LocalDate): string {
-  return formatDate(date, "MMM d");
-}
-
 function describeCredit({ card, perk, end, remaining }: PerkPeriod): ReminderText {
   const balance = remaining > 0 ? `${formatMoney(remaining)} left to use` : "Still unused";
   return {
-    title: `${perk.terms.title} ends ${formatDeadline(end)}`,
+    title: `${perk.terms.title} ends ${formatMonthDay(end)}`,
     body: `${balance} on ${card.label}.${needsEnrollment(perk) ? " Enroll first." : ""}`,
   };
 }
@@ -42,7 +39,7 @@ function describeCredits(periods: readonly PerkPeriod[]): ReminderText | undefin
   const credits = formatQuantity(periods.length, "credit");
   const subject = total > 0 ? `${formatMoney(total)} in ${credits} ends` : `${credits} end`;
   const items = formatList(sortedPeriods.map(formatCreditItem), MAX_NAMED_ITEM_COUNT);
-  const deadline = formatDeadline(soonest.end);
+  const deadline = formatMonthDay(soonest.end);
   return periods.every(({ end }) => end === soonest.end)
     ? { title: `${subject} ${deadline}`, body: items }
     : { title: `${subject} soon`, body: `${items}. The first ends ${deadline}.` };
@@ -50,14 +47,14 @@ function describeCredits(periods: readonly PerkPeriod[]): ReminderText | undefin
 
 function describeFee({ card, renewsOn, fee }: FeeReminder): ReminderText {
   return {
-    title: `${card.label} renews ${formatDeadline(renewsOn)}`,
+    title: `${card.label} renews ${formatMonthDay(renewsOn)}`,
     body: `The annual fee is ${formatMoney(fee)}. See whether the card is worth keeping.`,
   };
 }
 
 function describeBonus({ card, bonus }: BonusReminder): ReminderText {
   return {
-    title: `${card.label} bonus ends ${formatDeadline(bonus.deadline)}`,
+    title: `${card.label} bonus ends ${formatMonthDay(bonus.deadline)}`,
     body: `Spend ${formatMoney(bonus.spendTarget - bonus.spentSoFar)} more to earn it.`,
   };
 }

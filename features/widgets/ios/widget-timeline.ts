@@ -1,8 +1,7 @@
-import { fromZonedTime } from "date-fns-tz/fromZonedTime";
 import { type WidgetTimelineEntry } from "expo-widgets";
 
 import { WIDGET_URL } from "@/core/services/widget-publisher";
-import { addDays } from "@/domain/dates";
+import { addDaysCached, getZonedInstant } from "@/domain/cached-dates";
 import { getWidgetContent, type WidgetContent } from "@/domain/widget-content";
 import { SNAPSHOT_LIFETIME_DAYS, type WidgetSnapshot } from "@/domain/widget-snapshot";
 
@@ -42,9 +41,9 @@ export function createWidgetTimeline(
   timeZone: string,
 ): WidgetTimelineEntry<TimelineProps>[] {
   return Array.from({ length: SNAPSHOT_LIFETIME_DAYS + 2 }, (_entry, dayIndex) => {
-    const date = addDays(snapshot.createdOn, dayIndex);
+    const date = addDaysCached(snapshot.createdOn, dayIndex);
     return {
-      date: fromZonedTime(`${date}T00:00`, timeZone),
+      date: new Date(getZonedInstant(date, 0, timeZone)),
       props: createTimelineProps(getWidgetContent(snapshot, date)),
     };
   });

@@ -1,4 +1,5 @@
 import { FACE_GRADIENTS } from "@/config/design-tokens";
+import { formatMonthDay } from "@/domain/cached-dates";
 import { formatDaysLeft } from "@/domain/text";
 import {
   type EmptyContent,
@@ -19,7 +20,6 @@ import {
   formatBalance,
   formatCreditHeadline,
   formatShortDaysLeft,
-  formatWidgetDate,
   getEmptyMessage,
 } from "./widget-text";
 
@@ -53,17 +53,26 @@ function createMessageLayout(content: EmptyContent, { width }: ContentSize): Wid
   return { ...createColumn(children, { alignment: "center", gap: 4 }), theme: "surface" };
 }
 
+/** Leads with the total or, where `size` is too short for both, with the next credit's amount. */
 function createSummaryLayout(content: OpenCreditsContent, size: ContentSize): WidgetLayout {
   const [credit] = content.credits;
-  const total = formatBalance(content.total);
-  const totalNodes = [
-    createOverline(`Use by ${formatWidgetDate(content.deadline)}`),
-    createText(total, fitFontSize(total, size.width, 34), { font: "mono", color: "primary" }),
-  ];
+  const createFigure = (text: string, maxSize: number): WidgetNode =>
+    createText(text, fitFontSize(text, size.width, maxSize), { font: "mono", color: "primary" });
+  const leadNodes =
+    size.height >= MIN_FULL_SUMMARY_HEIGHT
+      ? [
+          createOverline(`Use by ${formatMonthDay(content.deadline)}`),
+          createFigure(formatBalance(content.total), 34),
+          SPACER,
+          createText(formatCreditHeadline(credit), 13, { font: "semibold" }),
+        ]
+      : [
+          createFigure(formatBalance(credit), Math.floor(size.height / 4.5)),
+          SPACER,
+          createText(credit.title, 13, { font: "semibold" }),
+        ];
   const children = [
-    ...(size.height >= MIN_FULL_SUMMARY_HEIGHT ? totalNodes : [createOverline("Use next")]),
-    SPACER,
-    createText(formatCreditHeadline(credit), 13, { font: "semibold" }),
+    ...leadNodes,
     createText(credit.cardName, 12, { color: "muted" }),
     createText(formatDaysLeft(credit.daysLeft), 12, {
       color: credit.daysLeft > URGENT_DAY_COUNT ? "muted" : "warning",
@@ -122,7 +131,7 @@ function createListLayout(content: OpenCreditsContent, { height }: ContentSize):
     children: [
       createColumn([createOverline("Expiring next")]),
       createText(formatBalance(content.total), 16, { font: "mono", color: "primary" }),
-      createText(`by ${formatWidgetDate(content.deadline)}`, 12, { color: "muted" }),
+      createText(`by ${formatMonthDay(content.deadline)}`, 12, { color: "muted" }),
     ],
   };
   // A full list spreads over the height. A shorter one stays at the top.

@@ -1,13 +1,9 @@
+import { formatMonthDay } from "@/domain/cached-dates";
 import { formatDaysLeft } from "@/domain/text";
 import { type WidgetContent } from "@/domain/widget-content";
 
 import { createColumn, createText, type WidgetLayout, type WidgetNode } from "./widget-nodes";
-import {
-  formatBalance,
-  formatCreditHeadline,
-  formatWidgetDate,
-  getEmptyMessage,
-} from "./widget-text";
+import { formatBalance, formatCreditHeadline, getEmptyMessage } from "./widget-text";
 
 function createLayout(alignment: WidgetLayout["alignment"], children: WidgetNode[]): WidgetLayout {
   return { ...createColumn(children, { alignment }), theme: "monochrome" };
@@ -42,7 +38,7 @@ export function createRectangularLayout(content: WidgetContent): WidgetLayout {
 export function createInlineLayout(content: WidgetContent): WidgetLayout {
   const text =
     content.kind === "open"
-      ? `${formatBalance(content.total)} to use by ${formatWidgetDate(content.deadline)}`
+      ? `${formatBalance(content.total)} to use by ${formatMonthDay(content.deadline)}`
       : getEmptyMessage(content).title;
   return createLayout("leading", [createText(text, 15)]);
 }

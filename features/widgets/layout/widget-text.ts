@@ -1,4 +1,4 @@
-import { formatDate, type LocalDate } from "@/domain/dates";
+import { formatMonthDay } from "@/domain/cached-dates";
 import { formatMoney } from "@/domain/money";
 import { formatDaysLeft, formatQuantity } from "@/domain/text";
 import { type EmptyContent, type WidgetContent, type WidgetCredit } from "@/domain/widget-content";
@@ -19,16 +19,12 @@ const CHECK_ICON = { name: "checkmark.circle", color: "success" } as const;
 const REFRESH_ICON = { name: "arrow.clockwise", color: "primary" } as const;
 
 const EMPTY_MESSAGES: Record<EmptyContent["kind"], EmptyMessage> = {
-  missing: { icon: CARD_ICON, title: "Open Earnback", detail: "to see your credits" },
+  missing: { icon: CARD_ICON, title: "Open Earnback", detail: "to get started" },
   stale: { icon: REFRESH_ICON, title: "Out of date", detail: "Tap to refresh" },
   "no-cards": { icon: CARD_ICON, title: "No cards yet", detail: "Tap to add one" },
-  "no-credits": { icon: CARD_ICON, title: "No credits", detail: "Nothing is expiring" },
-  "all-claimed": { icon: CHECK_ICON, title: "All claimed", detail: "Nothing left to use" },
+  "no-credits": { icon: CARD_ICON, title: "No credits", detail: "Nothing expires" },
+  "all-claimed": { icon: CHECK_ICON, title: "All claimed", detail: "Nothing left" },
 };
-
-export function formatWidgetDate(date: LocalDate): string {
-  return formatDate(date, "MMM d");
-}
 
 /** Formats "$10" or, for certificates alone, "1 award". */
 export function formatBalance({ remaining, remainingUseCount }: Balance): string {
@@ -48,7 +44,7 @@ export function formatShortDaysLeft(dayCount: number): string {
 export function getEmptyMessage(content: EmptyContent): EmptyMessage {
   const message = EMPTY_MESSAGES[content.kind];
   return content.kind === "all-claimed" && content.nextCreditOn
-    ? { ...message, detail: `New credits ${formatWidgetDate(content.nextCreditOn)}` }
+    ? { ...message, detail: `New credits ${formatMonthDay(content.nextCreditOn)}` }
     : message;
 }
 
@@ -63,6 +59,6 @@ export function formatSpokenSummary(content: WidgetContent): string {
     .map((credit) =>
       [formatCreditHeadline(credit), credit.cardName, formatDaysLeft(credit.daysLeft)].join(", "),
     );
-  const totalLine = `${formatBalance(content.total)} to use by ${formatWidgetDate(content.deadline)}`;
+  const totalLine = `${formatBalance(content.total)} to use by ${formatMonthDay(content.deadline)}`;
   return [totalLine, ...creditLines].join(". ");
 }
