@@ -35,7 +35,7 @@ export function LeadTimeSetting(): ReactElement {
           value={formatLeadTime(dayCount)}
           description={
             isPremium
-              ? "Open a credit to give it its own timing"
+              ? "Each credit can have its own"
               : `Choose 1 to ${LIMITS.reminderDays} days with Premium`
           }
           trailingIcon={isPremium ? "chevron-right" : "lock-outline"}

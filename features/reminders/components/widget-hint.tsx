@@ -7,7 +7,7 @@ import { ListGroup, ListRow } from "@/shared/components/list";
 const INSTRUCTIONS =
   Platform.OS === "android"
     ? "Touch and hold your home screen, tap Widgets, then choose Earnback."
-    : "Touch and hold your Home Screen or Lock Screen, add a widget, then choose Earnback.";
+    : "Touch and hold your Home or Lock Screen, then add the Earnback widget.";
 
 export function WidgetHint(): ReactElement {
   return (
