@@ -13,6 +13,9 @@ import { type SignupBonus } from "./schemas/wallet";
 import { findBonus, getBonusShare, getBonusStatus, getBonusValue } from "./signup-bonuses";
 import { type Wallet } from "./wallet";
 
+/** Matches no merchant, because `normalizeText` removes punctuation. */
+const UNLISTED_MERCHANT_KEY = "?";
+
 /** What one card earns on a purchase, whatever its amount. */
 export interface CardEarnings {
   readonly card: HeldCard;
@@ -74,7 +77,10 @@ function computeReturn(earnings: CardEarnings, purchase: Required<Purchase>): Ca
   const pointsValue = Math.round((amount * ratePercent) / 100);
   const bonusValue = bonus ? getBonusShare(bonus, amount, currency.centsPerPoint) : 0;
   return {
-    ...earnings,
+    card,
+    currency,
+    rate,
+    bonus,
     amount,
     credit,
     otherCredits,
@@ -107,6 +113,15 @@ export function rankCards(
   const highestTotal = Math.max(...rows.map(({ totalValue }) => totalValue));
   const highestTotalRow = rows.find(({ totalValue }) => totalValue === highestTotal);
   return highestTotalRow === rows[0] ? { rows } : { rows, highestTotalRow };
+}
+
+/** Returns the best card for `purchase` at a merchant that no credit or rate names. */
+export function findBestRowElsewhere(
+  wallet: Wallet,
+  purchase: Required<Purchase>,
+  currencies: readonly RewardCurrency[],
+): CardReturn | undefined {
+  return rankCards(wallet, { ...purchase, merchantKey: UNLISTED_MERCHANT_KEY }, currencies).rows[0];
 }
 
 /** Ranks the open cards for a purchase whose amount is not known yet. */

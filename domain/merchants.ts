@@ -2,6 +2,7 @@ import { groupBy, memoizeByIdentity } from "./collections";
 import { coversCategory, isPurchaseCategory } from "./earn-rates";
 import { listOpenCards } from "./held-cards";
 import {
+  PURCHASE_CATEGORIES,
   type CatalogCard,
   type CatalogPerk,
   type EarnRate,
@@ -11,6 +12,9 @@ import { normalizeText } from "./text";
 import { type Wallet } from "./wallet";
 
 const MAX_SUGGESTION_COUNT = 6;
+
+/** Above any perk's weight: a rate names what a merchant sells, a perk may cover a sideline. */
+const RATE_WEIGHT = 2;
 
 export interface Merchant {
   readonly name: string;
@@ -22,8 +26,8 @@ export interface Merchant {
 
 /** One rate's or perk's reference to a merchant. */
 interface MerchantReference extends Merchant {
-  /** The perk lists several merchants and several categories, without saying which go together. */
-  readonly isAmbiguous: boolean;
+  /** How strongly the reference suggests that the merchant sells each of `categories`. */
+  readonly weight: number;
 }
 
 const listMerchantKeys = memoizeByIdentity((names: readonly string[]) => names.map(normalizeText));
@@ -36,48 +40,60 @@ export function getPurchaseCategories(perk: CatalogPerk): readonly PurchaseCateg
   return perk.purchaseCategories ?? [perk.category];
 }
 
-const listReferences = memoizeByIdentity((source: EarnRate | CatalogPerk): MerchantReference[] => {
-  const isPerk = "merchantHints" in source;
-  const names = isPerk ? source.merchantHints : (source.merchants ?? []);
-  const categories = isPerk
-    ? getPurchaseCategories(source)
-    : [source.category].filter(isPurchaseCategory);
-  const isAmbiguous = names.length > 1 && categories.length > 1;
-  return names.map((name) => ({ name, key: normalizeText(name), categories, isAmbiguous }));
+function listRateReferences({ category, merchants = [] }: EarnRate): MerchantReference[] {
+  const categories = [category].filter(isPurchaseCategory);
+  return merchants.map((name) => ({
+    name,
+    key: normalizeText(name),
+    categories,
+    weight: RATE_WEIGHT,
+  }));
+}
+
+const listPerkReferences = memoizeByIdentity((perk: CatalogPerk): MerchantReference[] => {
+  const categories = getPurchaseCategories(perk);
+  // A perk with several merchants and several categories does not say which go together.
+  const isAmbiguous = perk.merchantHints.length > 1 && categories.length > 1;
+  const weight = isAmbiguous ? 0 : 1 / Math.max(1, categories.length);
+  return perk.merchantHints.map((name) => ({ name, key: normalizeText(name), categories, weight }));
 });
 
-/** Orders the categories of `references` by frequency, with the broad `travel` last. */
+const listProductReferences = memoizeByIdentity(({ perks, earnRates }: CatalogCard) => [
+  ...perks.flatMap(listPerkReferences),
+  ...earnRates.flatMap(listRateReferences),
+]);
+
+/** Orders the categories of one merchant's `references` by weight, with the broad `travel` last. */
 function inferCategories(references: readonly MerchantReference[]): PurchaseCategory[] {
-  const specificReferences = references.filter(({ isAmbiguous }) => !isAmbiguous);
-  if (specificReferences.length === 0) {
-    const categories = references.flatMap((reference) => reference.categories);
-    return categories.includes("other") ? ["other"] : categories;
+  const weights = new Map<PurchaseCategory, number>();
+  for (const { categories, weight } of references) {
+    for (const category of categories) {
+      weights.set(category, Math.max(weights.get(category) ?? 0, weight));
+    }
   }
-  const occurrences = groupBy(
-    specificReferences.flatMap(({ categories }) => categories),
-    (category) => category,
-  );
-  const getWeight = (category: PurchaseCategory): number =>
-    category === "travel" ? 0 : (occurrences.get(category)?.length ?? 0);
-  return [...occurrences.keys()].sort((first, second) => getWeight(second) - getWeight(first));
+  const knownCategories = PURCHASE_CATEGORIES.filter((category) => weights.get(category));
+  if (knownCategories.length === 0) {
+    return weights.has("other") ? ["other"] : [...weights.keys()];
+  }
+  const getRank = (category: PurchaseCategory): number =>
+    category === "travel" ? 0 : (weights.get(category) ?? 0);
+  return knownCategories.sort((first, second) => getRank(second) - getRank(first));
 }
 
 /** Lists every merchant that a rate or perk names, those of the wallet's open cards first. */
 export function listMerchants(wallet: Wallet, catalog: readonly CatalogCard[]): Merchant[] {
-  const sources = new Set([
-    ...listOpenCards(wallet).flatMap(({ product, customPerks = [] }) => [
-      ...product.perks,
-      ...product.earnRates,
-      ...customPerks,
-    ]),
-    ...catalog.flatMap(({ perks, earnRates }) => [...perks, ...earnRates]),
-  ]);
-  const referencesByKey = groupBy([...sources].flatMap(listReferences), ({ key }) => key);
+  const cards = listOpenCards(wallet);
+  const products = new Set([...cards.map(({ product }) => product), ...catalog]);
+  const references = [
+    ...cards.flatMap(({ customPerks = [] }) => customPerks.flatMap(listPerkReferences)),
+    ...[...products].flatMap(listProductReferences),
+  ];
+  const referencesByKey = groupBy(references, ({ key }) => key);
   referencesByKey.delete("");
-  return [...referencesByKey].map(([key, references]) => ({
+  return [...referencesByKey].map(([key, group]) => ({
     key,
-    name: references[0]?.name ?? key,
-    categories: inferCategories(references),
+    name: group[0]?.name ?? key,
+    categories: inferCategories(group),
   }));
 }
 

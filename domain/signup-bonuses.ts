@@ -52,7 +52,10 @@ export function getBonusShare(bonus: SignupBonus, amount: Cents, centsPerPoint: 
 export function parsePointsInput(text: string): Result<number> {
   const numberText = text.trim();
   if (numberText.includes("$")) {
-    return createFailure("invalid-input", "Enter points, not dollars. A $200 offer is 20,000.");
+    return createFailure(
+      "invalid-input",
+      "Enter points, not dollars. A $200 offer is 20,000 points.",
+    );
   }
   if (/^[-−–]\s*\d/.test(numberText)) {
     return createFailure("invalid-input", "The bonus can’t be negative");

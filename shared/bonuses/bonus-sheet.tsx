@@ -87,6 +87,7 @@ export function BonusSheet({ card, onClose }: BonusSheetProps): ReactElement {
         control={control}
         name="bonusPoints"
         label={`Bonus ${unit}`}
+        hint={unit === "points" ? "A $200 offer is 20,000 points" : undefined}
         isMoney={isCash}
         keyboardType={isCash ? "decimal-pad" : "number-pad"}
       />

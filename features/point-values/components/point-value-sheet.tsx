@@ -7,7 +7,6 @@ import { useDispatch } from "@/core/store/hooks";
 import { resetPointValue, setPointValue } from "@/domain/actions/point-values";
 import { formatCount, formatMoney } from "@/domain/money";
 import { isOverridden, parsePointValueInput, type PointValue } from "@/domain/point-values";
-import { type Result } from "@/domain/result";
 import { TextButton } from "@/shared/components/button";
 import { Text } from "@/shared/components/text";
 import { getSingularUnit } from "@/shared/earn-rates/rate-labels";
@@ -41,7 +40,11 @@ export function PointValueSheet({ value, onClose }: PointValueSheetProps): React
     defaultValues: { centsPerPoint: String(value.centsPerPoint) },
   });
   const text = useWatch({ control, name: "centsPerPoint" });
-  function closeOnSuccess(result: Result<unknown>): void {
+  function saveValue(centsPerPoint: number): void {
+    const result =
+      centsPerPoint === defaultCentsPerPoint
+        ? dispatch(resetPointValue, { currency })
+        : dispatch(setPointValue, { currency, centsPerPoint });
     if (reportResult(result)) {
       onClose();
     }
@@ -52,9 +55,7 @@ export function PointValueSheet({ value, onClose }: PointValueSheetProps): React
       subtitle={`Default: ${defaultCentsPerPoint}¢ a ${unit}`}
       submitLabel="Save"
       isDirty={formState.isDirty}
-      onSubmit={handleSubmit(({ centsPerPoint }) =>
-        closeOnSuccess(dispatch(setPointValue, { currency, centsPerPoint })),
-      )}
+      onSubmit={handleSubmit(({ centsPerPoint }) => saveValue(centsPerPoint))}
       onClose={onClose}
     >
       <FormTextField
@@ -74,7 +75,7 @@ export function PointValueSheet({ value, onClose }: PointValueSheetProps): React
         <TextButton
           icon="restore"
           label={`Reset to ${defaultCentsPerPoint}¢`}
-          onPress={() => closeOnSuccess(dispatch(resetPointValue, { currency }))}
+          onPress={() => saveValue(defaultCentsPerPoint)}
         />
       )}
     </FormSheet>

@@ -25,8 +25,7 @@ export function PointValuesScreen(): ReactElement {
       <GroupedList
         header={
           <Text color="$muted" paddingHorizontal="$gutter">
-            Set what a point is worth the way you redeem it. Earnback uses these values to compare
-            your cards.
+            What is a point worth to you? Earnback uses these values to compare your cards.
           </Text>
         }
         sections={sections.filter(({ items }) => items.length > 0)}

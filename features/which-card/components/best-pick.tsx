@@ -7,6 +7,7 @@ import { needsEnrollment } from "@/domain/held-cards";
 import { formatMoney } from "@/domain/money";
 import { CardFace } from "@/shared/cards/card-face";
 import { Badge } from "@/shared/components/badge";
+import { Banner } from "@/shared/components/banner";
 import { Column, Row } from "@/shared/components/stack";
 import { Text } from "@/shared/components/text";
 
@@ -16,13 +17,17 @@ import { describeReason, formatPercent, listDetails } from "../return-labels";
 
 interface BestPickProps extends PayButtonProps {
   readonly highestTotalRow?: CardReturn;
+  readonly elsewhereRow?: CardReturn;
   readonly hasMerchant: boolean;
+  readonly onOpenReturn: (row: CardReturn) => void;
 }
 
 export function BestPick({
   row,
   highestTotalRow,
+  elsewhereRow,
   hasMerchant,
+  onOpenReturn,
   onPay,
 }: BestPickProps): ReactElement {
   const { card, credit, bonus } = row;
@@ -63,6 +68,15 @@ export function BestPick({
         </CardFace>
       </View>
       {isRecordable(row) && <PayButton row={row} onPay={onPay} />}
+      {elsewhereRow && (
+        <Banner
+          tone="primary"
+          icon="storefront-outline"
+          title={`At any other store: ${elsewhereRow.card.label}`}
+          description={`${formatMoney(elsewhereRow.value)} back · ${describeReason(elsewhereRow)}`}
+          onPress={() => onOpenReturn(elsewhereRow)}
+        />
+      )}
     </Column>
   );
 }

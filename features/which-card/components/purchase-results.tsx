@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 
+import { type CardReturn } from "@/domain/card-ranking";
 import { TextButton } from "@/shared/components/button";
 import { SectionHeader } from "@/shared/components/list";
 import { Column, Row } from "@/shared/components/stack";
@@ -28,12 +29,15 @@ function RewardLinks(): ReactElement {
 /** The fields and their results in one list, so that all of it scrolls above the keyboard. */
 export function PurchaseResults({ title }: { readonly title: ReactElement }): ReactElement {
   const form = usePurchaseForm();
-  const { rows, highestTotalRow, sections } = useResults(form.purchase);
+  const { rows, highestTotalRow, elsewhereRow, sections } = useResults(form.purchase);
   const { paidRow, payWithCard } = usePayment(form.draft);
-  const [openCardId, setOpenCardId] = useState<string>();
+  const [openRow, setOpenRow] = useState<CardReturn>();
   const [bestRow] = rows;
-  const openRow = rows.find(({ card }) => card.id === openCardId);
-  const rowProps = { highestTotalRow, hasMerchant: form.purchase.merchantKey !== "" };
+  const rowProps = {
+    highestTotalRow,
+    hasMerchant: form.purchase.merchantKey !== "",
+    onOpenReturn: setOpenRow,
+  };
   return (
     <>
       <GroupedList
@@ -45,14 +49,21 @@ export function PurchaseResults({ title }: { readonly title: ReactElement }): Re
               {paidRow ? (
                 <PaymentReceipt row={paidRow} onDone={form.clearFields} />
               ) : (
-                bestRow && <BestPick {...rowProps} row={bestRow} onPay={payWithCard} />
+                bestRow && (
+                  <BestPick
+                    {...rowProps}
+                    row={bestRow}
+                    elsewhereRow={elsewhereRow}
+                    onPay={payWithCard}
+                  />
+                )
               )}
             </Column>
           </>
         }
         sections={paidRow ? [] : sections}
         getItemKey={({ key }) => key}
-        renderItem={(item) => <ResultRow {...rowProps} item={item} onOpenReturn={setOpenCardId} />}
+        renderItem={(item) => <ResultRow {...rowProps} item={item} />}
         renderSectionHeader={(section) => (
           <SectionHeader title={section.title}>
             {section.action && <TextButton {...section.action} />}
@@ -61,7 +72,7 @@ export function PurchaseResults({ title }: { readonly title: ReactElement }): Re
         footer={!paidRow && <RewardLinks />}
       />
       {openRow && (
-        <ReturnSheet row={openRow} onPay={payWithCard} onClose={() => setOpenCardId(undefined)} />
+        <ReturnSheet row={openRow} onPay={payWithCard} onClose={() => setOpenRow(undefined)} />
       )}
     </>
   );

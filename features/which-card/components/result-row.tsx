@@ -53,7 +53,7 @@ interface ResultRowProps {
   readonly item: ResultItem;
   readonly highestTotalRow?: CardReturn;
   readonly hasMerchant: boolean;
-  readonly onOpenReturn: (userCardId: string) => void;
+  readonly onOpenReturn: (row: CardReturn) => void;
 }
 
 export function ResultRow({
@@ -89,7 +89,7 @@ export function ResultRow({
       details={listDetails(row, hasMerchant).join("\n")}
       isEnrollmentNeeded={row.credit && needsEnrollment(row.credit.perk)}
       isHighestTotal={row === highestTotalRow}
-      onPress={() => onOpenReturn(row.card.id)}
+      onPress={() => onOpenReturn(row)}
     />
   );
 }

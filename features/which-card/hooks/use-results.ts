@@ -3,6 +3,7 @@ import { useState } from "react";
 import { REWARD_CURRENCIES } from "@/catalog/catalog";
 import { useWallet } from "@/core/store/hooks";
 import {
+  findBestRowElsewhere,
   listWalletCredits,
   rankCards,
   rankCardsByPercent,
@@ -12,6 +13,7 @@ import {
 } from "@/domain/card-ranking";
 import { type PerkPeriod } from "@/domain/perk-periods";
 import { type Purchase } from "@/domain/purchase-matching";
+import { type Wallet } from "@/domain/wallet";
 import { type ListSection } from "@/shared/layout/grouped-list";
 import { getPeriodKey } from "@/shared/perks/perk-labels";
 
@@ -32,10 +34,31 @@ interface ResultSection extends ListSection<ResultItem> {
 interface Results extends CardRanking {
   /** Everything under the best pick. `rows` is empty until the purchase has an amount. */
   readonly sections: readonly ResultSection[];
+  /** Present when no store is entered and the best pick's credit works only at certain ones. */
+  readonly elsewhereRow?: CardReturn;
 }
 
 function hasItems({ items }: ResultSection): boolean {
   return items.length > 0;
+}
+
+function getRankedResults(wallet: Wallet, purchase: Required<Purchase>): Results {
+  const ranking = rankCards(wallet, purchase, REWARD_CURRENCIES);
+  const [bestRow, ...otherRows] = ranking.rows;
+  const dependsOnMerchant =
+    purchase.merchantKey === "" && Boolean(bestRow?.credit?.perk.terms.merchantHints.length);
+  const section: ResultSection = {
+    key: "cards",
+    title: "Next best",
+    items: otherRows.map((row) => ({ key: row.card.id, type: "return", row })),
+  };
+  return {
+    ...ranking,
+    sections: [section].filter(hasItems),
+    elsewhereRow: dependsOnMerchant
+      ? findBestRowElsewhere(wallet, purchase, REWARD_CURRENCIES)
+      : undefined,
+  };
 }
 
 export function useResults(purchase: Purchase): Results {
@@ -44,13 +67,7 @@ export function useResults(purchase: Purchase): Results {
   const { amount } = purchase;
 
   if (amount !== undefined) {
-    const ranking = rankCards(wallet, { ...purchase, amount }, REWARD_CURRENCIES);
-    const section: ResultSection = {
-      key: "cards",
-      title: "Next best",
-      items: ranking.rows.slice(1).map((row) => ({ key: row.card.id, type: "return", row })),
-    };
-    return { ...ranking, sections: [section].filter(hasItems) };
+    return getRankedResults(wallet, { ...purchase, amount });
   }
 
   const credits = listWalletCredits(wallet, purchase);
