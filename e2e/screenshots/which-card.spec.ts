@@ -14,7 +14,7 @@ captureState("which-card", { scenario: "household", isDense: true }, enterPurcha
 captureState("which-card-no-amount", { scenario: "household", isDense: true }, openTab);
 captureState("which-card-no-cards", { scenario: "empty" }, openTab);
 captureState("which-card-bonus", { scenario: "household" }, (page) =>
-  enterPurchase(page, { amount: "86.40", category: "Groceries" }),
+  enterPurchase(page, { amount: "86.40", category: "Groceries", store: "Corner Market" }),
 );
 captureState("which-card-suggestions", { scenario: "household" }, (page) =>
   enterPurchase(page, { amount: "120", store: "Uber" }),
@@ -23,7 +23,7 @@ captureState("which-card-bad-amount", { scenario: "free" }, (page) =>
   enterPurchase(page, { amount: "4.567" }),
 );
 captureState("which-card-read-only", { scenario: "lapsed" }, (page) =>
-  enterPurchase(page, { category: "Groceries" }),
+  enterPurchase(page, { store: "Corner Diner" }),
 );
 captureState("which-card-long-text", { scenario: "long-text", isDense: true }, (page) =>
   enterPurchase(page, { amount: "98,765.43", category: "Flights" }),
@@ -36,6 +36,6 @@ captureState("which-card-breakdown", { scenario: "household" }, async (page) => 
     .click();
 });
 captureState("which-card-paid", { scenario: "household" }, async (page) => {
-  await enterPurchase(page, { category: "Groceries" });
+  await enterPurchase(page, { store: "Corner Diner" });
   await pressButton(page, "I paid with this card");
 });

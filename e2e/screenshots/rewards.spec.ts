@@ -1,0 +1,60 @@
+import { enterText, pressButton, pressControl } from "../preview";
+import { captureState } from "./capture";
+
+async function openSettingsPage(page, name) {
+  await pressControl(page, "tab", "Settings");
+  await pressButton(page, name);
+}
+
+const openPointValues = (page) => openSettingsPage(page, /^Point values/);
+const openBonuses = (page) => openSettingsPage(page, /^Sign-up bonuses/);
+
+async function changePointValue(page) {
+  await openPointValues(page);
+  await pressButton(page, /^Amex Membership Rewards/);
+  await enterText(page, "Cents per point", "1,8");
+  await pressButton(page, "Save");
+}
+
+captureState("point-values", { scenario: "household" }, changePointValue);
+captureState("point-values-sheet", { scenario: "household" }, async (page) => {
+  await changePointValue(page);
+  await pressButton(page, /^Amex Membership Rewards/);
+});
+
+captureState("signup-bonuses", { scenario: "household", isDense: true }, async (page) => {
+  await openBonuses(page);
+  await pressButton(page, /^Add bonus, .*Double Cash/);
+  await enterText(page, "Spend target", "1,500");
+  await enterText(page, "Spent so far", "1,620.50");
+  await enterText(page, "Bonus points", "20,000");
+  await pressButton(page, "Save bonus");
+});
+captureState("signup-bonuses-no-cards", { scenario: "empty" }, openBonuses);
+captureState("signup-bonuses-sheet", { scenario: "household", isDense: true }, async (page) => {
+  await openBonuses(page);
+  await pressButton(page, /^Edit bonus/);
+});
+captureState("signup-bonuses-errors", { scenario: "long-text" }, async (page) => {
+  await openBonuses(page);
+  await pressButton(page, /^Add bonus/);
+  await pressButton(page, "Save bonus");
+});
+
+async function openCardSection(page, cardName, heading) {
+  await pressControl(page, "tab", "Which card");
+  await enterText(page, "Store (optional)", "Walgreens");
+  await pressButton(page, cardName);
+  await page
+    .getByRole("heading", { name: heading })
+    .evaluate((element) => element.scrollIntoView({ block: "center" }));
+}
+
+captureState("card-bonus", { scenario: "household" }, (page) =>
+  openCardSection(page, /^Venture X/, "Sign-up bonus"),
+);
+captureState("card-rate-selection", { scenario: "household" }, async (page) => {
+  await openCardSection(page, /^Freedom Flex/, "What it earns");
+  await pressButton(page, /^Rotating 5x categories/);
+  await pressControl(page, "checkbox", "Gas");
+});
