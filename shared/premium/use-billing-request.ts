@@ -10,7 +10,7 @@ export type BillingOutcome = RestoreOutcome | "unreachable";
 export const BILLING_MESSAGES: Record<BillingOutcome, string> = {
   succeeded: "Premium is unlocked",
   cancelled: "Canceled. You weren’t charged.",
-  declined: "The store declined it. Check your payment method and try again.",
+  declined: "The store declined it. Check your payment method.",
   pending: "Waiting for approval. Premium turns on once the store confirms it.",
   "nothing-to-restore": "No active subscription found on this store account.",
   unreachable: "Can’t reach the store. Check your connection and try again.",

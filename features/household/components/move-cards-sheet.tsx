@@ -16,7 +16,7 @@ import { Sheet } from "@/shared/overlays/sheet";
 
 import { formatCardCount } from "../card-count-text";
 
-const FREE_PLAN_HINT = `The free plan covers your ${FREE_CARD_COUNT} oldest cards, moved ones included. Any others are read-only.`;
+const FREE_PLAN_HINT = `The free plan covers your ${FREE_CARD_COUNT} oldest cards, moved ones included. The rest will be read-only.`;
 
 interface MoveCardsSheetProps {
   readonly person: Person;
@@ -43,8 +43,8 @@ export function MoveCardsSheet({ person, onMove, onClose }: MoveCardsSheetProps)
       onClose={onClose}
     >
       <Text color="$muted">
-        {person.name} has {formatCardCount(cards)}, so they can’t be deleted yet. A moved card keeps
-        its claims and history.
+        {person.name} has {formatCardCount(cards)} and can’t be deleted yet. A moved card keeps its
+        claims and history.
       </Text>
       <FieldFrame label="Move to" hint={isPremium(wallet) ? undefined : FREE_PLAN_HINT}>
         <OptionList options={options} value={newOwnerId} onChange={setNewOwnerId} />

@@ -32,8 +32,8 @@ export function HouseholdScreen(): ReactElement {
           <Banner
             tone="primary"
             icon="lock-outline"
-            title="Household cards are read-only"
-            description="They stay in your totals and backups. Premium unlocks them."
+            title="Household needs Premium"
+            description="Other people’s cards are read-only. They still count in your totals."
             onPress={() => requirePremium({ feature: "household" })}
           />
         )}

@@ -13,13 +13,13 @@ import { Logo } from "../components/logo";
 import { useOnboarding } from "../hooks/use-onboarding";
 
 /** In a shorter window the illustration would push the privacy note out of view. */
-const MIN_ILLUSTRATED_HEIGHT = 660;
+const MIN_ILLUSTRATED_HEIGHT = 740;
 
 const BENEFITS: readonly IconListItem[] = [
   {
     icon: "ticket-confirmation-outline",
     title: "Every credit in one list",
-    description: "Pick your cards and see what is left.",
+    description: "Pick your cards and see what’s left.",
   },
   {
     icon: "bell-outline",

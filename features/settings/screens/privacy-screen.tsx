@@ -17,7 +17,7 @@ const ON_DEVICE_FACTS: readonly IconListItem[] = [
     icon: "wallet-outline",
     title: "Your cards and claims",
     description:
-      "They are left out of your phone’s automatic backups, so save a backup before you switch phones. Deleting the app deletes them.",
+      "They’re left out of your phone’s automatic backups. Save a backup before you switch phones or delete the app.",
   },
   {
     icon: "bell-outline",
@@ -44,7 +44,7 @@ const OFF_DEVICE_FACTS: readonly IconListItem[] = [
   {
     icon: "email-outline",
     title: "Mail you send us",
-    description: "We see your address and what you write. Your wallet is never attached.",
+    description: "We see your address, subject and message. Your wallet is never attached.",
   },
   {
     icon: "star-four-points-outline",
@@ -65,7 +65,7 @@ export function PrivacyScreen(): ReactElement {
       <ScreenScroll>
         <Column gap={6} margin={4}>
           <Text role="heading" variant="headline">
-            Your wallet stays on this phone.
+            Your wallet stays{"\n"}on this phone.
           </Text>
           <Text color="$muted">
             Earnback has no account, server, ads or analytics. It never asks for a bank login or a
