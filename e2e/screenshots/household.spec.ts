@@ -1,0 +1,21 @@
+import { enterText, pressButton, pressControl } from "../preview";
+import { captureState } from "./capture";
+
+async function openHousehold(page) {
+  await pressControl(page, "tab", "Settings");
+  await pressButton(page, /^Household/);
+}
+
+captureState("household", { scenario: "household" }, openHousehold);
+captureState("household-free", { scenario: "free", isDense: true }, openHousehold);
+captureState("household-long-text", { scenario: "long-text", isDense: true }, openHousehold);
+captureState("household-duplicate-name", { scenario: "household" }, async (page) => {
+  await openHousehold(page);
+  await pressButton(page, "Add a person");
+  await enterText(page, "Name", "sam");
+  await pressButton(page, "Add to household");
+});
+captureState("household-move-cards", { scenario: "lapsed", isDense: true }, async (page) => {
+  await openHousehold(page);
+  await pressButton(page, "Delete Sam");
+});

@@ -1,0 +1,3 @@
+import { captureState } from "./capture";
+
+captureState("onboarding", { isDense: true });

@@ -1,0 +1,19 @@
+import { pressButton, pressControl } from "../preview";
+import { captureState } from "./capture";
+
+const openSettings = (page) => pressControl(page, "tab", "Settings");
+
+captureState("settings", { scenario: "household", isDense: true }, openSettings);
+captureState("settings-help", { scenario: "free" }, async (page) => {
+  await openSettings(page);
+  await page.getByRole("button", { name: /^Household/ }).hover();
+  await page.mouse.wheel(0, 3000);
+});
+captureState("settings-appearance", { scenario: "free" }, async (page) => {
+  await openSettings(page);
+  await pressButton(page, /^Appearance/);
+});
+captureState("settings-privacy", { scenario: "free" }, async (page) => {
+  await openSettings(page);
+  await pressButton(page, "Privacy");
+});
