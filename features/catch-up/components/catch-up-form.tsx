@@ -15,11 +15,26 @@ import { ScreenFooter, ScreenScroll } from "@/shared/layout/screen";
 
 import { PeriodPicker } from "./period-picker";
 import { useCatchUpForm } from "../hooks/use-catch-up-form";
+import { sumUses, type PerkUse } from "../model/catch-up-form";
+
+function RunningTotal({ uses }: { readonly uses: readonly PerkUse[] }): ReactElement {
+  const total = formatMoney(sumUses(uses));
+  const isValueMissing = uses.some(({ amount }) => amount === 0);
+  const caption = isValueMissing ? "Award needs a value" : `${uses.length} selected`;
+  return (
+    <View accessible role="status" aria-label={`Total ${total}, ${caption}`}>
+      <Text variant="moneyLarge">{total}</Text>
+      <Text variant="caption" color={isValueMissing ? "$warning" : "$muted"}>
+        {caption}
+      </Text>
+    </View>
+  );
+}
 
 export function CatchUpForm({ card }: { readonly card: HeldCard }): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
-  const { control, perks, selectedCount, total, submitForm } = useCatchUpForm(card);
+  const { control, perks, uses, submitForm } = useCatchUpForm(card);
   if (perks.length === 0) {
     return (
       <ScreenScroll>
@@ -42,9 +57,8 @@ export function CatchUpForm({ card }: { readonly card: HeldCard }): ReactElement
             What have you already used?
           </Text>
           <Text color="$muted">
-            The fee year for {card.label} began{" "}
-            {formatShortDate(getFeeYear(card, today).start, today)}. Pick the credits you used in
-            full before you added it.
+            Pick the {card.label} credits you used in full since its fee year began on{" "}
+            {formatShortDate(getFeeYear(card, today).start, today)}.
           </Text>
         </Column>
         {perks.map((item, index) => (
@@ -53,15 +67,8 @@ export function CatchUpForm({ card }: { readonly card: HeldCard }): ReactElement
       </ScreenScroll>
       <ScreenFooter>
         <Row gap={12} flexWrap="wrap" justifyContent="space-between">
-          <View
-            accessible
-            role="status"
-            aria-label={`Total ${formatMoney(total)}, ${selectedCount} selected`}
-          >
-            <Text variant="moneyLarge">{formatMoney(total)}</Text>
-            <Text variant="caption">{selectedCount} selected</Text>
-          </View>
-          <Button label="Log credits" isDisabled={selectedCount === 0} onPress={submitForm} />
+          <RunningTotal uses={uses} />
+          <Button label="Log credits" isDisabled={uses.length === 0} onPress={submitForm} />
         </Row>
       </ScreenFooter>
     </>

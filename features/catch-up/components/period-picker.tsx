@@ -12,6 +12,8 @@ import { formatPerkTerms } from "@/shared/perks/perk-labels";
 
 import { type CatchUpPerk, type CatchUpValues, type PeriodOption } from "../model/catch-up-form";
 
+const MONTH_LABEL_LENGTH = "Jan".length;
+
 /** Adds the amount to a period that is not worth the perk's usual amount. */
 function formatChipLabel({ label, period }: PeriodOption): string {
   const { amount, certificate } = period.perk.terms;
@@ -50,21 +52,25 @@ export function PeriodPicker({ control, index, perk, options }: PeriodPickerProp
         }
       />
       <Column gap={8} marginTop={-4} paddingHorizontal={14} paddingBottom={12}>
-        <Row columnGap={6} flexWrap="wrap">
+        <Row marginHorizontal={-3} flexWrap="wrap">
           {options.map((option) => {
             const label = formatChipLabel(option);
             const isSelected = selectedKeys.includes(option.key);
             const otherKeys = selectedKeys.filter((key) => key !== option.key);
             return (
-              <Chip
+              <Column
                 key={option.key}
-                role="checkbox"
-                icon={isSelected ? "check" : "plus"}
-                label={label}
-                accessibilityLabel={`${label}, ${terms.title}`}
-                isSelected={isSelected}
-                onPress={() => onChange(isSelected ? otherKeys : [...otherKeys, option.key])}
-              />
+                minWidth={label.length > MONTH_LABEL_LENGTH ? "50%" : "25%"}
+                paddingHorizontal={3}
+              >
+                <Chip
+                  role="checkbox"
+                  label={label}
+                  accessibilityLabel={`${label}, ${terms.title}`}
+                  isSelected={isSelected}
+                  onPress={() => onChange(isSelected ? otherKeys : [...otherKeys, option.key])}
+                />
+              </Column>
             );
           })}
         </Row>

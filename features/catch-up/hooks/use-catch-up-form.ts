@@ -8,9 +8,8 @@ import { useToday, useWallet, useWalletStore } from "@/core/store/hooks";
 import { type WalletStore } from "@/core/store/wallet-store";
 import { completeCatchUp, undoClaim } from "@/domain/actions/claims";
 import { setEnrolled } from "@/domain/actions/perks";
-import { sumBy } from "@/domain/collections";
 import { needsEnrollment, type HeldCard, type HeldPerk } from "@/domain/held-cards";
-import { formatMoney, formatMoneyInput, type Cents } from "@/domain/money";
+import { formatMoney, formatMoneyInput } from "@/domain/money";
 import { suggestCertificateValue } from "@/domain/point-values";
 import { formatList } from "@/domain/text";
 import { reportResult } from "@/shared/feedback/toast-store";
@@ -22,6 +21,7 @@ import {
   catchUpSchema,
   listCatchUpPerks,
   listSelectedUses,
+  sumUses,
   type CatchUpPerk,
   type CatchUpValues,
   type PerkUse,
@@ -32,13 +32,8 @@ const MAX_NAMED_PERK_COUNT = 3;
 interface CatchUpForm {
   readonly control: Control<CatchUpValues>;
   readonly perks: readonly CatchUpPerk[];
-  readonly selectedCount: number;
-  readonly total: Cents;
+  readonly uses: readonly PerkUse[];
   readonly submitForm: () => void;
-}
-
-function sumUses(uses: readonly PerkUse[]): Cents {
-  return sumBy(uses, ({ amount }) => amount);
 }
 
 /** Runs `proceed`, first asking once for all of `perks` that need enrollment. */
@@ -122,8 +117,7 @@ export function useCatchUpForm(card: HeldCard): CatchUpForm {
   return {
     control,
     perks,
-    selectedCount: uses.length,
-    total: sumUses(uses),
+    uses,
     submitForm: () => handleSubmit(() => confirmEnrollments(store, selectedPerks, saveUses))(),
   };
 }

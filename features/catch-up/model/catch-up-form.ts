@@ -1,6 +1,6 @@
 import * as z from "zod";
 
-import { groupBy } from "@/domain/collections";
+import { groupBy, sumBy } from "@/domain/collections";
 import { listCatchUpPeriods } from "@/domain/credit-lists";
 import { formatDate, type LocalDate } from "@/domain/dates";
 import { type HeldCard, type HeldPerk } from "@/domain/held-cards";
@@ -84,4 +84,8 @@ export function listSelectedUses(
         claimedOn: period.end,
       })),
   );
+}
+
+export function sumUses(uses: readonly PerkUse[]): Cents {
+  return sumBy(uses, ({ amount }) => amount);
 }
