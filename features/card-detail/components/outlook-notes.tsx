@@ -46,12 +46,16 @@ function createRenewalNote(
     return undefined;
   }
   const date = formatShortDate(outlook.renewsOn, today);
-  const feeChange =
-    outlook.nextFee === summary.fee ? "" : `, when the fee becomes ${formatMoney(outlook.nextFee)}`;
+  const nextFee = formatMoney(outlook.nextFee);
+  const feeChange = outlook.nextFee === summary.fee ? "" : `, when the fee becomes ${nextFee}`;
   const icon = "calendar-refresh-outline";
   return summary.card.anniversaryMonth
-    ? { icon, lead: `Renews ${date}`, rest: `${feeChange}.` }
-    : { icon, lead: `New fee year ${date}`, rest: `${feeChange}. No anniversary is set.` };
+    ? { icon, lead: `Renews ${date}`, rest: feeChange ? `${feeChange}.` : ` for ${nextFee}.` }
+    : {
+        icon,
+        lead: `New fee year ${date}`,
+        rest: `${feeChange}. Set the card’s anniversary for its real renewal date.`,
+      };
 }
 
 function createLastYearNote({ captured, fee, net }: FeeYearResult): Note | undefined {

@@ -24,7 +24,7 @@ export function StatusBanner({ card }: { readonly card: HeldCard }): ReactElemen
         <ListRow
           leading={<Icon name="archive-outline" color="muted" />}
           title={`Closed ${formatShortDate(card.closedOn, today)}`}
-          subtitle="Its history is kept. Reopen it to claim or edit."
+          subtitle="Reopen it to claim or edit."
           trailing={<TextButton label="Reopen" onPress={requestReopen} />}
         />
       </Surface>

@@ -44,7 +44,7 @@ export function describePeriod(period: PerkPeriod, today: LocalDate): string {
 
 function describeCondition({ spendRequirement, eligibility }: CatalogPerk): string {
   return joinPhrases([
-    spendRequirement ? `Unlocks after ${formatMoney(spendRequirement)} of spending` : undefined,
+    spendRequirement ? `After you spend ${formatMoney(spendRequirement)}` : undefined,
     eligibility,
   ]);
 }
