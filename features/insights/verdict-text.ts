@@ -4,22 +4,36 @@ import { type RenewalOutlook } from "@/domain/renewal-outlook";
 import { type CardSummary } from "@/domain/wallet-summary";
 import { describeOutlook } from "@/shared/cards/outlook-text";
 
-/** Without an anniversary the renewal date is unknown, and the fee year is the calendar year. */
-function describeRenewal(summary: CardSummary, outlook: RenewalOutlook, today: LocalDate): string {
-  if (!summary.card.anniversaryMonth) {
-    return `Year ends ${formatShortDate(summary.feeYear.end, today)}`;
+/** A one-line alternative to the `rest` of `describeOutlook`. The badge already says if the fee is covered. */
+function abbreviateCoverage(summary: CardSummary, outlook: RenewalOutlook): string {
+  if (summary.verdict === "keep") {
+    return "";
   }
-  const feeChange = outlook.nextFee === summary.fee ? "" : ` at ${formatMoney(outlook.nextFee)}`;
-  return `Renews ${formatShortDate(outlook.renewsOn, today)}${feeChange}`;
+  if (outlook.canCoverFee) {
+    return ", enough to cover the fee";
+  }
+  const shortfall = formatMoney(-summary.net - outlook.claimable);
+  return outlook.hasUnusedCertificate
+    ? `, ${shortfall} short before awards`
+    : `, leaving you ${shortfall} short`;
 }
 
-/** Returns the lines under a card's verdict. A card that has yet to cover its fee gets the most detail. */
+/** Without an anniversary the renewal date is unknown, and the fee year is the calendar year. */
+function describeRenewal(summary: CardSummary, outlook: RenewalOutlook, today: LocalDate): string {
+  const { renewsOn, nextFee, lastYear } = outlook;
+  const event = summary.card.anniversaryMonth ? "Renews" : "New fee year";
+  const feeChange = nextFee === summary.fee ? "" : ` at ${formatMoney(nextFee)}`;
+  const lastResult = lastYear ? ` · last year ${formatSignedMoney(lastYear.net)}` : "";
+  return `${event} ${formatShortDate(renewsOn, today)}${feeChange}${lastResult}`;
+}
+
+/** Returns the lines under a card's verdict. */
 export function listOutlookLines(
   summary: CardSummary,
   outlook: RenewalOutlook,
   today: LocalDate,
 ): string[] {
-  const { card, fee, feeYear, verdict } = summary;
+  const { card, fee, feeYear } = summary;
   if (card.closedOn) {
     return [
       `Closed ${formatShortDate(card.closedOn, today)} · counts through ${formatShortDate(feeYear.end, today)}`,
@@ -29,11 +43,5 @@ export function listOutlookLines(
   if (fee === 0 && outlook.nextFee === 0) {
     return outlook.claimable > 0 ? [lead + rest] : [];
   }
-  const lastYear = outlook.lastYear
-    ? ` · last year ${formatSignedMoney(outlook.lastYear.net)}`
-    : "";
-  return [
-    describeRenewal(summary, outlook, today) + lastYear,
-    verdict === "keep" ? lead : lead + rest,
-  ];
+  return [describeRenewal(summary, outlook, today), lead + abbreviateCoverage(summary, outlook)];
 }

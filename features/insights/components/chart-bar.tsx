@@ -30,10 +30,11 @@ export function ChartBar({ shape, color, children }: ChartBarProps): ReactElemen
   useEffect(() => {
     height.set(withTiming(shape.height, BAR_TIMING));
   }, [height, shape.height]);
-  const barProps = useAnimatedProps(() => ({
-    y: PLOT_HEIGHT - height.get(),
-    height: height.get(),
-  }));
+  const barProps = useAnimatedProps(() => {
+    // The easing goes negative if the first frame is timed before the animation's start.
+    const barHeight = Math.max(0, height.get());
+    return { y: PLOT_HEIGHT - barHeight, height: barHeight };
+  });
   const labelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: -height.get() }] }));
   const fill = useColor(color);
   return (

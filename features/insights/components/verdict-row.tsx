@@ -14,31 +14,40 @@ import { useWidthClass } from "@/shared/layout/width-class";
 
 import { listOutlookLines } from "../verdict-text";
 
+/** The thumbnail's width plus the gap after it. */
+const TITLE_OFFSET = 64;
+
 export function VerdictRow({ summary }: { readonly summary: CardSummary }): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
-  const isStacked = useWidthClass() === "stacked";
+  const isRegularWidth = useWidthClass() === "regular";
   const { card, fee, net } = summary;
   const outlook = getRenewalOutlook(summary, today);
   const outlookLines = listOutlookLines(summary, outlook, today);
+  const badge = !card.closedOn && (
+    <VerdictBadge result={summary} isProvisional={outlook.isVerdictProvisional} />
+  );
   return (
     <Touchable onPress={() => navigation.navigate("CardDetail", { userCardId: card.id })}>
-      <Column gap={6} paddingHorizontal={14} paddingVertical={12}>
-        <Row columnGap={12} rowGap={6} flexWrap="wrap">
+      <Column gap={4} paddingHorizontal={14} paddingVertical={12}>
+        <Row gap={12}>
           <CardThumbnail faceColor={card.product.faceColor} />
-          <Column flex={1} minWidth={isStacked ? "70%" : "30%"}>
+          <Column flex={1}>
             <Text variant="label">{card.label}</Text>
-            <Text variant="caption">
-              <Span fontFamily="$mono">{formatSignedMoney(net)}</Span>{" "}
-              {fee > 0 ? "after fee" : "captured"}
-            </Text>
+            <Row columnGap={6} rowGap={4} flexWrap="wrap" justifyContent="space-between">
+              <Text variant="caption" flexShrink={1}>
+                <Span fontFamily="$mono" color="$text">
+                  {formatSignedMoney(net)}
+                </Span>{" "}
+                {fee > 0 ? "after fee" : "captured"}
+              </Text>
+              {!isRegularWidth && badge}
+            </Row>
           </Column>
-          {!card.closedOn && (
-            <VerdictBadge result={summary} isProvisional={outlook.isVerdictProvisional} />
-          )}
+          {isRegularWidth && badge}
         </Row>
         {outlookLines.length > 0 && (
-          <Column gap={1}>
+          <Column gap={1} paddingLeft={isRegularWidth ? TITLE_OFFSET : 0}>
             {outlookLines.map((line) => (
               <Text key={line} variant="footnote">
                 {line}
