@@ -5,7 +5,7 @@ import { formatCount, formatMoney } from "@/domain/money";
 import { type PerkPeriod } from "@/domain/perk-periods";
 import { formatQuantity } from "@/domain/text";
 import { Column, Row } from "@/shared/components/stack";
-import { Span, Text } from "@/shared/components/text";
+import { Text } from "@/shared/components/text";
 import { getPeriodKey } from "@/shared/perks/perk-labels";
 
 import { EmptyPanel, RecapPanel } from "./recap-panel";
@@ -23,13 +23,13 @@ function ExpiringRow({ period }: { readonly period: PerkPeriod }): ReactElement 
       role="summary"
       aria-label={`${perk.terms.title}, ${card.label}, ${value} left`}
     >
-      <Row gap={12} alignItems="baseline">
-        <Text flex={1}>
-          {perk.terms.title}
-          <Span color="$muted" fontSize={13}>
-            {` · ${card.label}`}
-          </Span>
-        </Text>
+      <Row gap={12} alignItems="flex-start">
+        <Row flex={1} columnGap={8} flexWrap="wrap" alignItems="baseline">
+          <Text flexShrink={1}>{perk.terms.title}</Text>
+          <Text variant="footnote" flexShrink={1}>
+            {card.label}
+          </Text>
+        </Row>
         <Text variant="money">{value}</Text>
       </Row>
     </View>

@@ -1,6 +1,7 @@
 import { type ReactElement } from "react";
 
-import { type PerkPeriod } from "@/domain/perk-periods";
+import { formatMoney } from "@/domain/money";
+import { getDefaultClaimAmount, type PerkPeriod } from "@/domain/perk-periods";
 import { TextButton } from "@/shared/components/button";
 import { Column, Row } from "@/shared/components/stack";
 import { Text } from "@/shared/components/text";
@@ -11,15 +12,24 @@ import { getPeriodKey } from "@/shared/perks/perk-labels";
 import { EmptyPanel, RecapPanel } from "./recap-panel";
 import { useMissedRows } from "../hooks/use-missed-rows";
 
+/** Adds the missed amount where the button does not show it: a read-only card or a per-use cap. */
+function formatSubtitle(period: PerkPeriod): string {
+  const { card, remaining } = period;
+  const buttonAmount = card.isEditable ? getDefaultClaimAmount(period) : 0;
+  return remaining > buttonAmount ? `${card.label} · ${formatMoney(remaining)} missed` : card.label;
+}
+
 function MissedRow({ period }: { readonly period: PerkPeriod }): ReactElement {
   const isStacked = useWidthClass() === "stacked";
   return (
-    <Row minHeight={52} columnGap={10} paddingVertical={4} flexWrap="wrap" alignContent="center">
+    <Row columnGap={10} paddingVertical={4} flexWrap="wrap">
       <Column flex={1} minWidth={isStacked ? "100%" : "50%"}>
         <Text>{period.perk.terms.title}</Text>
-        <Text variant="footnote">{period.card.label}</Text>
+        <Text variant="footnote">{formatSubtitle(period)}</Text>
       </Column>
-      <ClaimButton period={period} />
+      <Column minHeight="$target" justifyContent="center">
+        <ClaimButton period={period} />
+      </Column>
     </Row>
   );
 }

@@ -17,6 +17,7 @@ interface HeadlineText {
   readonly detail: string;
 }
 
+/** Short enough for one line, so that logging a credit does not move the rows below it. */
 function describeChange({ lastMonth, monthBefore, creditCount }: Recap): string {
   const credits = formatQuantity(creditCount, "credit");
   if (!monthBefore) {
@@ -25,8 +26,8 @@ function describeChange({ lastMonth, monthBefore, creditCount }: Recap): string 
   const change = lastMonth.captured - monthBefore.captured;
   const direction = change > 0 ? "more" : "less";
   const comparison =
-    change === 0 ? "the same as" : `${formatMoney(Math.abs(change))} ${direction} than`;
-  return `That’s ${comparison} ${formatMonthName(monthBefore.start)}, from ${credits}.`;
+    change === 0 ? "worth the same as" : `${formatMoney(Math.abs(change))} ${direction} than`;
+  return `${credits}, ${comparison} ${formatMonthName(monthBefore.start)}.`;
 }
 
 function describeRecap(recap: Recap, today: LocalDate): HeadlineText {
@@ -66,7 +67,7 @@ export function RecapHeadline({ recap }: { readonly recap: Recap }): ReactElemen
       <Text
         role="heading"
         variant="serif"
-        {...(!isRegularWidth && { fontSize: 33, lineHeight: 38 })}
+        {...(!isRegularWidth && { fontSize: 32, lineHeight: 37 })}
       >
         {prefix}
         <Span color="$primary">{highlight}</Span>

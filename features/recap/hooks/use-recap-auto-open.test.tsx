@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { AppState, Keyboard } from "react-native";
 
-import { useNotificationOpenStore } from "@/core/navigation/notification-open-store";
+import { navigationRef } from "@/core/navigation/navigation-ref";
 import {
   advanceTime,
   createTestServices,
@@ -23,13 +23,13 @@ function isRecapOpen() {
   return screen.queryByRole("heading", { name: /^\w+ recap$/ }) !== null;
 }
 
-function setNotificationFlag(isOpenedFromNotification) {
-  return act(async () => useNotificationOpenStore.setState({ isOpenedFromNotification }));
+async function tapNotification({ reminderScheduler }) {
+  await act(async () => reminderScheduler.tapNotification({ kind: "credits" }));
+  await advanceTime();
 }
 
 async function foregroundOn(services, date) {
   await setAppState("background");
-  await setNotificationFlag(false);
   services.clock.setDate(date);
   await setAppState("active");
 }
@@ -49,10 +49,7 @@ async function keepAppOpenPastMidnight() {
   return services;
 }
 
-beforeEach(() => {
-  jest.clearAllMocks();
-  useNotificationOpenStore.setState({ isOpenedFromNotification: false });
-});
+beforeEach(() => jest.clearAllMocks());
 
 describe("the recap opens by itself", () => {
   it("on the first launch of a month", async () => {
@@ -122,6 +119,13 @@ describe("the recap stays closed", () => {
     expect(isRecapOpen()).toBe(false);
   });
 
+  it("on a launch from a notification", async () => {
+    const services = await createTestServices({ wallet, isRecapDue: true });
+    services.reminderScheduler.tapNotification({ kind: "credits" });
+    await launchApp(services);
+    expect(isRecapOpen()).toBe(false);
+  });
+
   it("over a form", async () => {
     const services = await renderApp({ wallet });
     await pressButton("Add a card");
@@ -164,14 +168,13 @@ describe.each([
     services.clock.setDate("2027-05-01");
     await emitAppState("active");
     await advanceTime(delayMs);
-    await setNotificationFlag(true);
-    await advanceTime();
+    await tapNotification(services);
     return services;
   }
 
-  it("leaves the recap closed", async () => {
+  it("leaves its target on top", async () => {
     await foregroundFromNotification();
-    expect(isRecapOpen()).toBe(false);
+    expect(navigationRef.getCurrentRoute().name).toBe("Credits");
   });
 
   it("leaves the recap due for the next foreground", async () => {
@@ -184,8 +187,7 @@ describe("a notification tap after the recap was read", () => {
   it("does not make it due again", async () => {
     const services = await renderApp({ wallet, isRecapDue: true });
     await advanceTime(5000);
-    await setNotificationFlag(true);
-    await pressButton("Close");
+    await tapNotification(services);
     await foregroundOn(services, "2027-04-21");
     expect(isRecapOpen()).toBe(false);
   });

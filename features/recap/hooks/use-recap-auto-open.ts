@@ -14,7 +14,7 @@ import { useIsSheetOpen } from "@/shared/overlays/open-sheets";
 /** The OS reports a notification tap shortly after the foreground event that the tap caused. */
 const OPEN_DELAY_MS = 400;
 
-/** A recap that a notification interrupts sooner than this was not read, and becomes due again. */
+/** A recap that a notification tap closes sooner than this was not read, and becomes due again. */
 const MIN_VIEW_DURATION_MS = 2_000;
 
 /** The screens without a form or a purchase in progress. */
@@ -59,12 +59,8 @@ export function useRecapAutoOpen(): void {
 
   const postponeUnreadRecap = useEffectEvent(() => {
     const autoOpen = autoOpenRef.current;
-    if (!autoOpen || Date.now() - autoOpen.timestamp >= MIN_VIEW_DURATION_MS) {
-      return;
-    }
-    store.getState().dispatch(updateSettings, { lastRecapMonth: autoOpen.previousRecapMonth });
-    if (navigationRef.getCurrentRoute()?.name === "Recap") {
-      navigationRef.goBack();
+    if (autoOpen && Date.now() - autoOpen.timestamp < MIN_VIEW_DURATION_MS) {
+      store.getState().dispatch(updateSettings, { lastRecapMonth: autoOpen.previousRecapMonth });
     }
   });
 
