@@ -24,6 +24,16 @@ export function ClaimHistory({ perkKey, isEditable }: ClaimHistoryProps): ReactE
   const claims = useMemo(() => listPerkHistory(wallet, perkKey), [wallet, perkKey]);
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const visibleClaims = claims.slice(0, rowCount);
+  if (claims.length === 0) {
+    return (
+      <Column gap={2} paddingVertical={5}>
+        <Text role="heading" variant="heading">
+          History
+        </Text>
+        <Text variant="caption">Your claims will show up here.</Text>
+      </Column>
+    );
+  }
   return (
     <Column marginTop={-12}>
       <SectionHeader title="History">
@@ -32,11 +42,6 @@ export function ClaimHistory({ perkKey, isEditable }: ClaimHistoryProps): ReactE
         )}
       </SectionHeader>
       <ListGroup>
-        {claims.length === 0 && (
-          <Text color="$muted" padding={14}>
-            No claims yet
-          </Text>
-        )}
         {visibleClaims.map((claim) =>
           isEditable && !claim.undone ? (
             <UndoableHistoryRow key={claim.id} claim={claim} />

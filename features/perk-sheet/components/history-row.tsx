@@ -55,7 +55,8 @@ export const UndoableHistoryRow = memo(function UndoableHistoryRow({
 }: HistoryRowProps): ReactElement {
   const dispatch = useDispatch();
   const today = useToday();
-  const claimText = `${formatMoney(claim.amount)} claimed ${formatShortDate(claim.claimedOn, today)}`;
+  const dateText = formatShortDate(claim.claimedOn, today);
+  const claimText = `${formatMoney(claim.amount)} claimed ${dateText}`;
 
   function applyUndo(): void {
     const result = dispatch(undoClaim, { userCardId: claim.userCardId, claimId: claim.id });
@@ -75,11 +76,19 @@ export const UndoableHistoryRow = memo(function UndoableHistoryRow({
 
   const renderUndoAction = (): ReactElement => (
     <Touchable aria-hidden tabIndex={-1} style={styles.undoAction} onPress={applyUndo}>
-      <Row paddingHorizontal={20} backgroundColor="$danger">
+      <Column
+        alignItems="center"
+        justifyContent="center"
+        paddingHorizontal={20}
+        backgroundColor="$danger"
+      >
         <Text variant="label" color="$onPrimary">
           Undo
         </Text>
-      </Row>
+        <Text variant="footnote" color="$onPrimary">
+          {dateText}
+        </Text>
+      </Column>
     </Touchable>
   );
 

@@ -4,7 +4,6 @@ import { useToday } from "@/core/store/hooks";
 import { formatDate, formatShortDate, type LocalDate } from "@/domain/dates";
 import { formatMoney } from "@/domain/money";
 import { getResetDate, isMultiYear, type PerkPeriod } from "@/domain/perk-periods";
-import { formatQuantity } from "@/domain/text";
 import { Badge } from "@/shared/components/badge";
 import { ProgressBar } from "@/shared/components/progress-bar";
 import { Column, Row } from "@/shared/components/stack";
@@ -31,7 +30,9 @@ function PeriodBadge({ period }: PeriodProps): ReactElement | null {
 }
 
 function formatPeriodDates({ start, end }: PerkPeriod, today: LocalDate): string {
-  return `${formatDate(start, "MMM d")} – ${formatShortDate(end, today)}`;
+  return start.slice(0, 4) === end.slice(0, 4)
+    ? `${formatDate(start, "MMM d")} – ${formatShortDate(end, today)}`
+    : `${formatDate(start, "MMM d, yyyy")} – ${formatDate(end, "MMM d, yyyy")}`;
 }
 
 function PeriodDates({ period }: PeriodProps): ReactElement {
@@ -69,7 +70,7 @@ export function PeriodBalance({ period }: PeriodProps): ReactElement {
         <Text variant="moneyMedium" fontSize={22} lineHeight={26} flexShrink={1}>
           {certificate ? remaining : formatMoney(remaining)}
           <Text variant="caption" lineHeight={26} letterSpacing={0} maxFontSizeMultiplier={1.3}>
-            {` left of ${certificate ? formatQuantity(total, "use") : formatMoney(total)}`}
+            {certificate ? ` of ${total} left to use` : ` left of ${formatMoney(total)}`}
           </Text>
         </Text>
         <PeriodBadge period={period} />

@@ -27,7 +27,7 @@ const MODE_OPTIONS: Option<TrackingMode>[] = [
     value: "manual",
     icon: "gesture-tap",
     label: MANUAL_LABEL,
-    description: "You get a reminder before it expires.",
+    description: "You tap Claim each time you use it.",
   },
   {
     value: "auto",
