@@ -1,4 +1,5 @@
-import { createContext, PRIMARY_ID } from "@/dev/samples/builders";
+import { PRIMARY_ID } from "@/dev/samples/builders";
+import { getActionError } from "@/test/queries";
 import { applyAction, createProduct, createTestWallet } from "@/test/wallets";
 
 import { createCustomProduct, DEFAULT_PRODUCT_TERMS, getProductTerms } from "../custom-card";
@@ -77,13 +78,15 @@ describe("editCardEntry", () => {
 
   it("rejects a closed card", () => {
     const wallet = applyAction(createTestWallet(), closeCard, { userCardId: "card-1" });
-    expect(editCardEntry(wallet, ENTRY, createContext(TODAY)).error.code).toBe("card-closed");
+    expect(getActionError(wallet, editCardEntry, ENTRY).code).toBe("card-closed");
   });
 });
 
 describe("editCustomCardEntry", () => {
   const terms = { ...DEFAULT_PRODUCT_TERMS, name: "Everyday", issuer: "Hometown Bank" };
-  const wallet = createTestWallet({ cards: [{ product: createCustomProduct("custom", terms, 0) }] });
+  const wallet = createTestWallet({
+    cards: [{ product: createCustomProduct("custom", terms, 0) }],
+  });
 
   it("replaces the terms of the snapshot", () => {
     const nextTerms = { ...terms, name: "Everyday Plus", baseRate: 2 };
@@ -93,13 +96,13 @@ describe("editCustomCardEntry", () => {
 
   it("rejects terms that cannot be stored", () => {
     const entry = { ...ENTRY, terms: { ...terms, name: "" } };
-    const result = editCustomCardEntry(wallet, entry, createContext(TODAY));
-    expect(result.error.message).toBe("Enter a name");
+    const error = getActionError(wallet, editCustomCardEntry, entry);
+    expect(error.message).toBe("Enter a name");
   });
 
   it("rejects a catalogue card", () => {
     const entry = { ...ENTRY, terms };
-    const result = editCustomCardEntry(createTestWallet(), entry, createContext(TODAY));
-    expect(result.error.code).toBe("invalid-input");
+    const error = getActionError(createTestWallet(), editCustomCardEntry, entry);
+    expect(error.code).toBe("invalid-input");
   });
 });

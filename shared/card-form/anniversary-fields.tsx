@@ -17,7 +17,7 @@ import { FieldPair } from "./field-pair";
 import { type CardForm } from "./use-card-form";
 import { useRenewalDate } from "./use-renewal-date";
 
-const MAX_TITLE_COUNT = 4;
+const MAX_TITLE_COUNT = 6;
 
 const MONTH_OPTIONS: readonly Option<number | null>[] = [
   { value: null, label: "Not set" },
@@ -35,7 +35,7 @@ function formatResetClause(perks: readonly CatalogPerk[]): string {
 
 function describeUnsetAnniversary(perks: readonly CatalogPerk[]): string {
   const perkSentence = perks.length > 0 ? ` ${formatResetClause(perks)} then.` : "";
-  return `The month your card renews.${perkSentence} Skip it to use the calendar year.`;
+  return `When the card renews.${perkSentence} Skip it to use the calendar year.`;
 }
 
 function describeAnniversary(perks: readonly CatalogPerk[], renewalLabel: string): string {
@@ -97,7 +97,7 @@ export function AnniversaryFields({ form, perks }: AnniversaryFieldsProps): Reac
           : describeUnsetAnniversary(resetPerks)}
       </Text>
       {hasMonth && perks.movable.length > 0 && (
-        <Surface marginTop={6} paddingHorizontal={14} paddingTop={4} paddingBottom={12}>
+        <Surface marginTop={6} paddingHorizontal={14} paddingTop={6} paddingBottom={12}>
           <Toggle
             label={`Reset all yearly credits in ${formatMonthName(renewalDate)}`}
             value={resetField.value}

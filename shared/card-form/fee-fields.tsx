@@ -19,7 +19,7 @@ function listScopeOptions(regularFee: Cents, renewalLabel: string): Option<FeeSc
     {
       value: "year",
       label: "This fee year only",
-      description: `A waiver or offer. Back to ${formatMoney(regularFee)} on ${renewalLabel}.`,
+      description: `Back to ${formatMoney(regularFee)} on ${renewalLabel}.`,
     },
     { value: "onward", label: "From this year on", description: "Your fee at every renewal." },
   ];

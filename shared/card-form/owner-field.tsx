@@ -33,7 +33,7 @@ export function OwnerField({ form }: { readonly form: CardForm }): ReactElement 
   return (
     <FieldFrame
       label="Cardholder"
-      hint={isPremium ? undefined : "Premium keeps a partner’s cards beside yours."}
+      hint={isPremium ? undefined : "Track a partner’s cards with Premium."}
     >
       <Row columnGap={8} flexWrap="wrap">
         {persons.map((person) => (

@@ -79,7 +79,7 @@ export function ProductFields({ form }: { readonly form: CardForm }): ReactEleme
             label="Base rate"
             keyboardType="decimal-pad"
             selectTextOnFocus
-            trailing={<Text color="$muted">{isCash ? "%" : "per $1"}</Text>}
+            trailing={<Text color="$muted">{isCash ? "%" : "x"}</Text>}
           />
         }
       />

@@ -14,11 +14,18 @@ import { Text } from "@/shared/components/text";
 import { Touchable } from "@/shared/components/touchable";
 import { useWidthClass } from "@/shared/layout/width-class";
 
+const NO_BREAK_SPACE = "\u00A0";
+
 function listProductFacts(product: CatalogCard, today: LocalDate): string[] {
   const fee = getListedFee(product, today);
   const feeText = fee > 0 ? `${formatMoney(fee)} fee` : "No annual fee";
   const perkCount = listStandardPerks(product, today).length;
   return perkCount > 0 ? [feeText, formatQuantity(perkCount, "credit")] : [feeText];
+}
+
+/** Joins `facts` so that a line can break only between them. */
+function joinFacts(facts: readonly string[]): string {
+  return facts.map((fact) => fact.replaceAll(" ", NO_BREAK_SPACE)).join(" · ");
 }
 
 interface CatalogRowProps {
@@ -41,12 +48,12 @@ export function CatalogRow({ product, isHeld, onPress }: CatalogRowProps): React
   ];
   return (
     <Touchable aria-label={spokenParts.filter(Boolean).join(", ")} onPress={onPress}>
-      <Row minHeight={61} gap={12} paddingHorizontal={14} paddingVertical={10}>
+      <Row minHeight={62} gap={12} paddingHorizontal={14} paddingVertical={10}>
         <CardThumbnail faceColor={product.faceColor} />
         <Row flex={1} columnGap={8} rowGap={4} flexWrap="wrap">
           <Column flex={1} minWidth={isStacked ? "100%" : 0}>
             <Text variant="label">{product.name}</Text>
-            <Text variant="caption">{facts.join(" · ")}</Text>
+            <Text variant="caption">{joinFacts(facts)}</Text>
           </Column>
           {isHeld && <Badge label="In wallet" tone="primary" />}
           {!isHeld && yearlyValue > 0 && (

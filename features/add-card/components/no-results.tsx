@@ -35,7 +35,7 @@ export function NoResults({
       title="No card matches"
       description="Check the spelling, or create the card and add its credits yourself."
     >
-      <Button icon="plus" label="Create this card" onPress={onCreateCard} />
+      <Button icon="plus" label="Create a card" onPress={onCreateCard} />
     </EmptyState>
   );
 }

@@ -66,7 +66,7 @@ describe("the catalogue", () => {
   it("offers a custom card when nothing matches", async () => {
     await openCatalog();
     await enterText(SEARCH_FIELD, "hometown");
-    await pressButton("Create this card");
+    await pressButton("Create a card");
     expect(screen.getByRole("heading", { name: "Create a card" })).toBeOnTheScreen();
   });
 

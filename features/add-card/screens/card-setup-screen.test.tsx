@@ -34,7 +34,12 @@ describe("adding a catalogue card", () => {
     const services = await openSetup();
     await pressButton("Add card");
     expect(await readCards(services)).toMatchObject([
-      { catalogCardId: "amex-gold", ownerId: PRIMARY_ID, annualFee: 32_500, anniversaryMonth: null },
+      {
+        catalogCardId: "amex-gold",
+        ownerId: PRIMARY_ID,
+        annualFee: 32_500,
+        anniversaryMonth: null,
+      },
     ]);
   });
 

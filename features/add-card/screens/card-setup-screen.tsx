@@ -25,7 +25,12 @@ export function CardSetupScreen({ route }: StackScreenProps<"CardSetup">): React
   const { form, submitForm } = useNewCardForm({ catalogCard: product, prefill });
   const anniversaryPerks = groupAnniversaryPerks(listStandardPerks(product, today));
   return (
-    <CardFormScreen title="Set up your card" submitLabel="Add card" onSubmit={submitForm}>
+    <CardFormScreen
+      form={form}
+      title="Set up your card"
+      submitLabel="Add card"
+      onSubmit={submitForm}
+    >
       <ProductSummary product={product} />
       <OwnerField form={form} />
       <AnniversaryFields form={form} perks={anniversaryPerks} />

@@ -14,7 +14,7 @@ import { useNewCardForm } from "../hooks/use-new-card-form";
 export function CustomCardScreen({ route }: StackScreenProps<"CustomCard">): ReactElement {
   const { form, submitForm } = useNewCardForm({ prefill: route.params?.prefill });
   return (
-    <CardFormScreen title="Create a card" submitLabel="Add card" onSubmit={submitForm}>
+    <CardFormScreen form={form} title="Create a card" submitLabel="Add card" onSubmit={submitForm}>
       <ProductFields form={form} />
       <FeeFields form={form} />
       <AnniversaryFields form={form} perks={{ following: [], movable: [] }} />

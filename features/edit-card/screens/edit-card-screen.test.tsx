@@ -10,7 +10,13 @@ import {
   readStoredWallet,
   renderApp,
 } from "@/test/render-app";
-import { addClaims, applyAction, createPerk, createProduct, createTestWallet } from "@/test/wallets";
+import {
+  addClaims,
+  applyAction,
+  createPerk,
+  createProduct,
+  createTestWallet,
+} from "@/test/wallets";
 
 async function openEditCard(wallet = createTestWallet({ addedOn: "2026-01-01" })) {
   const services = await renderApp({ wallet, today: "2027-04-20" });

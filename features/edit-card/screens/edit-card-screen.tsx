@@ -21,7 +21,7 @@ function EditCardForm({ card }: { readonly card: HeldCard }): ReactElement {
   const { form, submitForm } = useEditCardForm(card);
   const { isCustom, faceColor, issuer } = card.product;
   return (
-    <CardFormScreen title="Edit card" submitLabel="Save changes" onSubmit={submitForm}>
+    <CardFormScreen form={form} title="Edit card" submitLabel="Save changes" onSubmit={submitForm}>
       {isCustom ? (
         <ProductFields form={form} />
       ) : (
