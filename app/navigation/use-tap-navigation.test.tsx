@@ -7,7 +7,9 @@ import { usePerkSheetStore } from "@/core/navigation/perk-sheet-store";
 import {
   advanceTime,
   createTestServices,
+  enterText,
   launchApp,
+  pressButton,
   pressControl,
   renderApp,
   setAppState,
@@ -72,6 +74,16 @@ describe("a notification tap while the app runs", () => {
     const services = await renderApp({ wallet: createTestWallet() });
     await act(async () => navigationRef.navigate("Recap"));
     await tapNotification(services, CREDITS_TARGET);
+    expect(getRouteName()).toBe("Credits");
+  });
+
+  it("asks before it leaves a form with unsaved input", async () => {
+    const services = await renderApp({ wallet: createTestWallet() });
+    await act(async () => navigationRef.navigate("CustomCard"));
+    await enterText("Card name", "Credit union card");
+    await tapNotification(services, CREDITS_TARGET);
+    expect(getRouteName()).toBe("CustomCard");
+    await pressButton("Discard");
     expect(getRouteName()).toBe("Credits");
   });
 
