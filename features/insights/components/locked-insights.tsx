@@ -32,7 +32,7 @@ function UnlockOffer(): ReactElement {
             <Badge tone="success" icon="star-four-points" label="Premium" />
           </Row>
           <Text role="heading" variant="title">
-            See which cards earn their fee
+            See which cards earn&nbsp;their&nbsp;fee
           </Text>
           <Text color="$muted" marginBottom={10}>
             Your net after fees, six months of captured value, and every card’s verdict side by
