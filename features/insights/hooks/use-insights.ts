@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useDeferredValue, useMemo, useState } from "react";
 
 import { useToday, useWallet } from "@/core/store/hooks";
 import { compareDates } from "@/domain/dates";
@@ -42,7 +42,8 @@ function groupVerdicts(summaries: readonly CardSummary[]): VerdictSection[] {
 }
 
 export function useInsights(): InsightsModel {
-  const wallet = useWallet();
+  // Deferred, so that a claim on Card Detail or the Recap is drawn before this screen recalculates.
+  const wallet = useDeferredValue(useWallet());
   const today = useToday();
   const [personId, setPersonId] = useState<string | null>(null);
   const selectedPerson = wallet.persons.find(({ id }) => id === personId);

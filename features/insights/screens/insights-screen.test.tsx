@@ -74,6 +74,14 @@ describe("the chart", () => {
     ).toBeOnTheScreen();
   });
 
+  it("includes a credit that was just logged in the recap", async () => {
+    await openInsights(createPremiumWallet());
+    await pressButton("March recap");
+    await pressButton(/^Log \$10/);
+    await pressButton("Close");
+    expect(screen.getByRole("button", { name: "March: $10 captured" })).toBeOnTheScreen();
+  });
+
   it("is broken down by category", async () => {
     await openInsights(createClaimedWallet());
     expect(screen.getByLabelText("Dining: $16, 9%")).toBeOnTheScreen();
