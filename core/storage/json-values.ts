@@ -4,7 +4,7 @@ import { type KeyValueStorage } from "@/core/services/key-value-storage";
 const MAX_VALUE_BYTES = 2_000_000;
 
 /**
- * iOS replaces a value of this length atomically. For a shorter one it deletes the old value
+ * iOS writes a value of at least this length atomically. For a shorter one it deletes the old value
  * before it stores the new one.
  */
 const MIN_VALUE_LENGTH = 1_025;

@@ -59,7 +59,7 @@ function confirmRestore(backup: Wallet, options: RestoreOptions): void {
   const { notes, isDestructive } = options.describeEffects(backup);
   const { lastBackupOn } = backup.settings;
   const origin = lastBackupOn ? ` from ${formatDate(lastBackupOn, "MMM d, yyyy")}` : "";
-  const contents = `This backup${origin} holds ${describeWalletContents(backup)}.`;
+  const contents = `In the backup${origin}:\n${describeWalletContents(backup)}`;
   requestConfirmation({
     title: "Restore this backup?",
     message: [contents, ...notes].join("\n\n"),

@@ -18,11 +18,12 @@ interface RestoreBackupOptions {
 function describeEffects(backup: Wallet, wallet: Wallet): RestoreEffects {
   const isDestructive = wallet.userCards.length > 0 || wallet.persons.length > 1;
   const readOnlyCount = getReadOnlyCardIds(applyDeviceSettings(backup, wallet.settings)).size;
-  const notes = [
-    isDestructive
-      ? `It replaces the ${describeWalletContents(wallet)} on this phone, and your settings. This can’t be undone.`
-      : "This phone has no cards yet, so only your settings are replaced.",
-  ];
+  const notes = isDestructive
+    ? [
+        `On this phone now:\n${describeWalletContents(wallet)}`,
+        "The backup replaces your wallet and settings. This can’t be undone.",
+      ]
+    : ["This phone has no cards yet, so only your settings are replaced."];
   if (readOnlyCount > 0) {
     notes.push(`On the free plan, ${formatQuantity(readOnlyCount, "card")} will be read-only.`);
   }

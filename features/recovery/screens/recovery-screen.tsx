@@ -20,7 +20,7 @@ const UNREADABLE: Explanation = {
   tone: "warning",
   title: "Your wallet didn’t open",
   description:
-    "Earnback couldn’t read the cards and claims stored on this phone. It won’t change them until you choose what to do.",
+    "Earnback couldn’t read the cards and claims stored on this phone. Nothing changes until you choose.",
   nextStep: "Close Earnback completely and open it again. If that doesn’t help, restore a backup.",
 };
 
@@ -59,7 +59,7 @@ export function RecoveryScreen({
           <MenuRow
             icon="tray-arrow-up"
             label="Save the raw data"
-            description="Keep a copy before you replace it"
+            description="Keep a copy of what’s stored"
             onPress={exportRawData}
           />
           <MenuRow

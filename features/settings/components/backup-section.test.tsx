@@ -9,6 +9,7 @@ import {
   pressControl,
   readStoredWallet,
   renderApp,
+  setAppState,
 } from "@/test/render-app";
 import { EXPORTED_AT } from "@/test/stored-wallets";
 import { addClaims, createTestWallet } from "@/test/wallets";
@@ -133,10 +134,8 @@ describe("exporting", () => {
 describe("restoring", () => {
   it("shows what the file holds and what it replaces", async () => {
     await pickFile(await openSettings(), BACKUP_TEXT);
-    expect(
-      screen.getByText(/from Apr 20, 2027 holds 2 cards, 9 claims and 2 people/),
-    ).toBeOnTheScreen();
-    expect(screen.getByText(/replaces the 1 card and 1 claim on this phone/)).toBeOnTheScreen();
+    expect(screen.getByText(/from Apr 20, 2027: 2 cards, 9 claims and 2 people/)).toBeOnTheScreen();
+    expect(screen.getByText(/On this phone now: 1 card and 1 claim/)).toBeOnTheScreen();
   });
 
   it("changes nothing when the confirmation is cancelled", async () => {
@@ -190,6 +189,7 @@ describe("restoring", () => {
   it("does not open the recap for a backup from last month", async () => {
     const services = await openSettings({ today: "2027-05-10" });
     await restoreBackup(services, BACKUP_TEXT);
+    await setAppState("active");
     expect(screen.getByText("Backup restored")).toBeOnTheScreen();
     expect(screen.queryByText(/recap/i)).toBeNull();
     expect((await readStoredWallet(services)).settings.lastRecapMonth).toBe("2027-05");
