@@ -1,3 +1,4 @@
+/* istanbul ignore file -- coverage counters would be undefined in the widget runtime */
 import {
   AccessoryWidgetBackground,
   HStack,
