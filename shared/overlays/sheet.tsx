@@ -12,7 +12,14 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from "react";
-import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
+import {
+  BackHandler,
+  Keyboard,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { RADII } from "@/config/design-tokens";
@@ -27,19 +34,22 @@ const TOAST_CLEARANCE = 66;
 /** Past this distance a vertical drag moves the sheet and a horizontal one goes to its content. */
 const DRAG_THRESHOLD: [number, number] = [-8, 8];
 
+interface SheetLayerProps extends PropsWithChildren {
+  readonly sheetId: string;
+  readonly onClosedTouch: () => void;
+}
+
 /**
  * Hides all but the topmost sheet from screen readers. Absorbs touches while a sheet animates
  * out, when a tap would repeat its action and a drag would reopen it without an owner.
  */
-function SheetLayer({
-  sheetId,
-  children,
-}: PropsWithChildren<{ readonly sheetId: string }>): ReactElement {
+function SheetLayer({ sheetId, onClosedTouch, children }: SheetLayerProps): ReactElement {
   const status = useSheetStatus(sheetId);
   return (
     <View
       collapsable={false}
       aria-hidden={status !== "topmost"}
+      onTouchStart={status === "closed" ? onClosedTouch : undefined}
       style={[StyleSheet.absoluteFill, status === "closed" ? styles.closedLayer : styles.openLayer]}
     >
       {children}
@@ -62,6 +72,7 @@ export function Sheet(props: SheetProps): ReactElement {
   const sheetId = useId();
   const modalRef = useRef<BottomSheetModal>(null);
   const onCloseRef = useRef<(() => void) | null>(null);
+  const dismissRef = useRef<() => void>(undefined);
   const { top } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const backgroundColor = useColor("background");
@@ -78,6 +89,8 @@ export function Sheet(props: SheetProps): ReactElement {
     return () => {
       // The closing animation outlives this component and must not call onClose at its end.
       onCloseRef.current = null;
+      // A drag that is already under way cancels the animation, so the next touch restarts it.
+      dismissRef.current = modal?.dismiss;
       Keyboard.dismiss();
       modal?.dismiss();
     };
@@ -94,7 +107,9 @@ export function Sheet(props: SheetProps): ReactElement {
   }, []);
 
   const renderLayer = useCallback(
-    (layerProps: PropsWithChildren) => <SheetLayer {...layerProps} sheetId={sheetId} />,
+    (layerProps: PropsWithChildren) => (
+      <SheetLayer {...layerProps} sheetId={sheetId} onClosedTouch={() => dismissRef.current?.()} />
+    ),
     [sheetId],
   );
 
@@ -106,9 +121,16 @@ export function Sheet(props: SheetProps): ReactElement {
         appearsOnIndex={0}
         disappearsOnIndex={-1}
         opacity={0.6}
-        pressBehavior={0}
-        onPress={() => onCloseRef.current?.()}
-      />
+        // Every built-in behavior moves the sheet, which is for `onClose` to decide.
+        pressBehavior="none"
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={() => onCloseRef.current?.()}
+        />
+      </BottomSheetBackdrop>
     ),
     [],
   );
