@@ -60,7 +60,9 @@ export function BonusSummary({ card, bonus }: BonusSummaryProps): ReactElement {
           <Text variant="moneyMedium">
             {unit === "cash" ? value : formatCount(bonus.bonusPoints)}
           </Text>
-          <Text variant="caption">{unit === "cash" ? "cash back" : `${unit}, worth ${value}`}</Text>
+          <Text variant="caption">
+            {unit === "cash" ? "cash bonus" : `bonus ${unit}, worth ${value}`}
+          </Text>
         </Column>
         {status === "active" && <DeadlineBadge deadline={bonus.deadline} />}
         {status === "met" && <Badge tone="success" icon="check" label="Target met" />}

@@ -11,6 +11,9 @@ import { PURCHASE_CATEGORY_DETAILS } from "@/shared/perks/purchase-categories";
 
 import { type PurchaseForm } from "../hooks/use-purchase-form";
 
+/** A longer amount takes its own line; beside the store it would scroll its first digits away. */
+const MAX_INLINE_AMOUNT_LENGTH = { narrow: 6, regular: 7 };
+
 interface CategoryChipsProps {
   readonly category: PurchaseCategory;
   readonly onChange: (category: PurchaseCategory) => void;
@@ -38,7 +41,9 @@ const CategoryChips = memo(function CategoryChips({
 
 export function PurchaseFields({ form }: { readonly form: PurchaseForm }): ReactElement {
   const widthClass = useWidthClass();
-  const minFieldWidth = widthClass === "stacked" ? "100%" : 0;
+  const isStacked =
+    widthClass === "stacked" || form.draft.amountText.length > MAX_INLINE_AMOUNT_LENGTH[widthClass];
+  const minFieldWidth = isStacked ? "100%" : 0;
   return (
     <Column gap={8}>
       <Row gap={8} flexWrap="wrap" alignItems="flex-start">
@@ -71,7 +76,7 @@ export function PurchaseFields({ form }: { readonly form: PurchaseForm }): React
             <Chip
               key={merchant.key}
               role="button"
-              icon="storefront-outline"
+              trailingIcon="arrow-top-left"
               label={merchant.name}
               onPress={() => {
                 form.selectMerchant(merchant);
