@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactElement } from "react";
+import { useDeferredValue, useState, type ReactElement } from "react";
 
 import { type CardReturn } from "@/domain/card-ranking";
 import { TextButton } from "@/shared/components/button";
@@ -33,11 +33,8 @@ export function PurchaseResults({ title }: { readonly title: ReactElement }): Re
   const { paidRow, payWithCard } = usePayment(form.draft);
   const [openRow, setOpenRow] = useState<CardReturn>();
   const [bestRow] = rows;
-  const rowProps = {
-    highestTotalRow,
-    hasMerchant: form.purchase.merchantKey !== "",
-    onOpenReturn: setOpenRow,
-  };
+  // A keystroke draws the fields and the best pick first, and the rows after them.
+  const deferredSections = useDeferredValue(sections);
   return (
     <>
       <GroupedList
@@ -51,7 +48,9 @@ export function PurchaseResults({ title }: { readonly title: ReactElement }): Re
               ) : (
                 bestRow && (
                   <BestPick
-                    {...rowProps}
+                    highestTotalRow={highestTotalRow}
+                    hasMerchant={form.purchase.merchantKey !== ""}
+                    onOpenReturn={setOpenRow}
                     row={bestRow}
                     elsewhereRow={elsewhereRow}
                     onPay={payWithCard}
@@ -61,9 +60,9 @@ export function PurchaseResults({ title }: { readonly title: ReactElement }): Re
             </Column>
           </>
         }
-        sections={paidRow ? [] : sections}
+        sections={paidRow ? [] : deferredSections}
         getItemKey={({ key }) => key}
-        renderItem={(item) => <ResultRow {...rowProps} item={item} />}
+        renderItem={(item) => <ResultRow item={item} onOpenReturn={setOpenRow} />}
         renderSectionHeader={(section) => (
           <SectionHeader title={section.title}>
             {section.action && <TextButton {...section.action} />}

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 
 import { openPerkSheet } from "@/core/navigation/perk-sheet-store";
 import { type CardReturn } from "@/domain/card-ranking";
@@ -51,15 +51,11 @@ function ApplicableCreditRow({ credit }: { readonly credit: PerkPeriod }): React
 
 interface ResultRowProps {
   readonly item: ResultItem;
-  readonly highestTotalRow?: CardReturn;
-  readonly hasMerchant: boolean;
   readonly onOpenReturn: (row: CardReturn) => void;
 }
 
-export function ResultRow({
+export const ResultRow = memo(function ResultRow({
   item,
-  highestTotalRow,
-  hasMerchant,
   onOpenReturn,
 }: ResultRowProps): ReactElement {
   const navigation = useNavigation();
@@ -79,7 +75,7 @@ export function ResultRow({
       />
     );
   }
-  const { row } = item;
+  const { row, isHighestTotal, hasMerchant } = item;
   return (
     <CardResultRow
       earnings={row}
@@ -88,8 +84,8 @@ export function ResultRow({
       reason={describeReason(row)}
       details={listDetails(row, hasMerchant).join("\n")}
       isEnrollmentNeeded={row.credit && needsEnrollment(row.credit.perk)}
-      isHighestTotal={row === highestTotalRow}
+      isHighestTotal={isHighestTotal}
       onPress={() => onOpenReturn(row)}
     />
   );
-}
+});

@@ -20,10 +20,16 @@ import { getPeriodKey } from "@/shared/perks/perk-labels";
 /** Leaves the best rate on the first screen of a wallet with many credits. */
 const COLLAPSED_CREDIT_COUNT = 3;
 
+/** Cards are keyed by rank, so that a new order updates the list's cells in place. */
 export type ResultItem = { readonly key: string } & (
   | { readonly type: "credit"; readonly credit: PerkPeriod }
   | { readonly type: "earnings"; readonly earnings: CardEarnings }
-  | { readonly type: "return"; readonly row: CardReturn }
+  | {
+      readonly type: "return";
+      readonly row: CardReturn;
+      readonly isHighestTotal: boolean;
+      readonly hasMerchant: boolean;
+    }
 );
 
 interface ResultSection extends ListSection<ResultItem> {
@@ -45,12 +51,19 @@ function hasItems({ items }: ResultSection): boolean {
 function getRankedResults(wallet: Wallet, purchase: Required<Purchase>): Results {
   const ranking = rankCards(wallet, purchase, REWARD_CURRENCIES);
   const [bestRow, ...otherRows] = ranking.rows;
+  const hasMerchant = purchase.merchantKey !== "";
   const dependsOnMerchant =
-    purchase.merchantKey === "" && Boolean(bestRow?.credit?.perk.terms.merchantHints.length);
+    !hasMerchant && Boolean(bestRow?.credit?.perk.terms.merchantHints.length);
   const section: ResultSection = {
     key: "cards",
     title: "Next best",
-    items: otherRows.map((row) => ({ key: row.card.id, type: "return", row })),
+    items: otherRows.map((row, rank) => ({
+      key: `rank:${rank}`,
+      type: "return",
+      row,
+      isHighestTotal: row === ranking.highestTotalRow,
+      hasMerchant,
+    })),
   };
   return {
     ...ranking,
@@ -86,8 +99,8 @@ export function useResults(purchase: Purchase): Results {
   const cardSection: ResultSection = {
     key: "cards",
     title: "Best rates",
-    items: rankCardsByPercent(wallet, purchase, REWARD_CURRENCIES).map((earnings) => ({
-      key: earnings.card.id,
+    items: rankCardsByPercent(wallet, purchase, REWARD_CURRENCIES).map((earnings, rank) => ({
+      key: `rank:${rank}`,
       type: "earnings",
       earnings,
     })),
