@@ -48,3 +48,4 @@ captureState("credits-lapsed", { scenario: "lapsed" }, openCredits);
 captureState("credits-long-text", { scenario: "long-text", isDense: true }, (page) =>
   openView(page, "Missed"),
 );
+captureState("credits-large", { scenario: "large" }, (page) => openView(page, "Claimed"));
