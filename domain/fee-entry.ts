@@ -1,7 +1,8 @@
-import { addDays, type LocalDate } from "./dates";
+import { addDays, getLaterDate, type LocalDate } from "./dates";
 import { getPaidFee } from "./fees";
 import { type Cents } from "./money";
 import { getFeeYear, type Anniversary } from "./periods";
+import { type CatalogCard } from "./schemas/catalog";
 import { type FeeScope, type UserCard } from "./schemas/wallet";
 
 /** The fee of the current fee year, and whether it also applies to later ones. */
@@ -29,4 +30,36 @@ export function getFeeEntry(card: UserCard, today: LocalDate): FeeEntry {
 export function isFeeChange(card: UserCard, entry: FeeEntry, today: LocalDate): boolean {
   const current = getFeeEntry(card, today);
   return entry.amount !== current.amount || (entry.scope === "onward" && current.scope === "year");
+}
+
+interface ListedFeeChange {
+  /** The fee that the issuer listed until now. */
+  readonly previousFee: Cents;
+  readonly product: CatalogCard;
+  readonly today: LocalDate;
+}
+
+/** Returns the fee of `product` once any announced change has taken effect. */
+export function getLatestListedFee(product: CatalogCard): Cents {
+  return product.upcomingFee?.amount ?? product.defaultFee;
+}
+
+/**
+ * Moves a holder who pays the listed fee to the issuer's new one, from the first renewal that it
+ * applies to. A fee that the user set stays.
+ */
+export function followListedFee(
+  card: UserCard,
+  { previousFee, product, today }: ListedFeeChange,
+): UserCard {
+  const amount = getLatestListedFee(product);
+  const lastDateOfOldFee = product.upcomingFee && addDays(product.upcomingFee.startsOn, -1);
+  const changedOn = getRenewalDate(card, getLaterDate(today, lastDateOfOldFee));
+  if (amount === previousFee || getPaidFee(card, getFeeYear(card, changedOn)) !== previousFee) {
+    return card;
+  }
+  return {
+    ...card,
+    feeChanges: [...(card.feeChanges ?? []), { changedOn, amount, scope: "onward" }],
+  };
 }

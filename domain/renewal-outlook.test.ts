@@ -1,5 +1,11 @@
 import { summarizeFirstCard } from "@/test/queries";
-import { addClaims, applyAction, createPerk, createTestWallet } from "@/test/wallets";
+import {
+  addClaims,
+  applyAction,
+  createPerk,
+  createProduct,
+  createTestWallet,
+} from "@/test/wallets";
 
 import { editCard } from "./actions/cards";
 import { getRenewalOutlook } from "./renewal-outlook";
@@ -53,3 +59,18 @@ it("reports the full fee as due after a waived year", () => {
   });
   expect(getOutlook(wallet, "2027-05-01").nextFee).toBe(25_000);
 });
+
+it.each([
+  [23, 9900],
+  [24, 15_000],
+])(
+  "with a fee rise announced for January 24, a renewal on January %d costs %d cents",
+  (anniversaryDay, expected) => {
+    const product = createProduct({
+      defaultFee: 9900,
+      upcomingFee: { amount: 15_000, startsOn: "2027-01-24" },
+    });
+    const wallet = createTestWallet({ cards: [{ product, anniversaryMonth: 1, anniversaryDay }] });
+    expect(getOutlook(wallet, "2027-01-09").nextFee).toBe(expected);
+  },
+);

@@ -147,3 +147,14 @@ it.each([
     ]);
   },
 );
+
+it.each([
+  ["follows a raised fee from the next renewal", undefined, 39_500],
+  ["keeps a fee that the user set", 9500, 9500],
+])("%s", async (_description, annualFee, expected) => {
+  const wallet = await reopenWallet(
+    createTestWallet({ cards: [{ annualFee }] }),
+    createNextCatalog(createPerk()),
+  );
+  expect(summarizeFirstCard(wallet, "2028-01-01").fee).toBe(expected);
+});

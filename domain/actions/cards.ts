@@ -1,16 +1,17 @@
 import { getLaterDate } from "../dates";
+import { followListedFee } from "../fee-entry";
 import { getListedFee } from "../fees";
 import { hasCardSlot, isPremium } from "../free-tier";
 import { FREE_CARD_COUNT, LIMITS } from "../limits";
 import { type Cents } from "../money";
 import { createFailure, createSuccess, mapResult, type Failure, type Result } from "../result";
-import { catalogCardSchema, type CatalogCard } from "../schemas/catalog";
 import { userCardSchema, type FeeScope, type UserCard } from "../schemas/wallet";
 import { type ActionContext, type Wallet } from "../wallet";
 import { applyAutoClaims } from "./auto-claims";
 import { checkStorable, createLimitFailure, requireCard, requireEditableCard } from "./guards";
 import { recordTermChanges } from "./term-changes";
 import { patchUserCard, upsertPerkStates } from "./updates";
+import { catalogCardSchema, type CatalogCard } from "../schemas/catalog";
 
 /** The fields of a card that the user sets when adding it and can edit later. */
 export type CardDetails = Pick<
@@ -60,7 +61,8 @@ export function addCard(
   input: AddCardInput,
   context: ActionContext,
 ): Result<Wallet> {
-  const { userCardId, product, details, annualFee = getListedFee(product, context.today) } = input;
+  const listedFee = getListedFee(input.product, context.today);
+  const { userCardId, product, details, annualFee = listedFee } = input;
   if (wallet.userCards.length >= LIMITS.cardCount) {
     return createLimitFailure(LIMITS.cardCount, "cards");
   }
@@ -83,7 +85,10 @@ export function addCard(
     checkStorable(catalogCardSchema, product) ??
     createSuccess({
       ...wallet,
-      userCards: [...wallet.userCards, card],
+      userCards: [
+        ...wallet.userCards,
+        followListedFee(card, { previousFee: listedFee, product, today: context.today }),
+      ],
       cardSnapshots: hasSnapshot ? wallet.cardSnapshots : [...wallet.cardSnapshots, product],
     })
   );

@@ -1,4 +1,5 @@
 import { indexBy } from "../collections";
+import { followListedFee, getLatestListedFee } from "../fee-entry";
 import { type CatalogCard } from "../schemas/catalog";
 import { type ActionContext, type Wallet } from "../wallet";
 import { applyAutoClaims } from "./auto-claims";
@@ -32,5 +33,14 @@ export function refreshWallet(
   if (cardSnapshots.every((snapshot, index) => snapshot === wallet.cardSnapshots[index])) {
     return claimedWallet;
   }
-  return recordTermChanges(claimedWallet, { ...claimedWallet, cardSnapshots }, context.today);
+  const { today } = context;
+  const userCards = wallet.userCards.map((card) => {
+    const isHeldProduct = ({ id }: CatalogCard): boolean => id === card.catalogCardId;
+    const previousProduct = wallet.cardSnapshots.find(isHeldProduct);
+    const product = cardSnapshots.find(isHeldProduct);
+    return previousProduct && product
+      ? followListedFee(card, { previousFee: getLatestListedFee(previousProduct), product, today })
+      : card;
+  });
+  return recordTermChanges(claimedWallet, { ...claimedWallet, cardSnapshots, userCards }, today);
 }
