@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { useThemeName } from "@tamagui/core";
 import { StatusBar } from "expo-status-bar";
 import { type ReactElement, type ReactNode } from "react";
+import { View } from "react-native";
 
 import { Column } from "@/shared/components/stack";
 import { ToastHost } from "@/shared/feedback/toast-host";
@@ -22,9 +23,9 @@ export function OverlayProvider({ persistentToast, children }: OverlayProviderPr
     <Column flex={1} overflow="hidden" backgroundColor="$background">
       <StatusBar style={isDark ? "light" : "dark"} />
       <BottomSheetModalProvider>
-        <Column flex={1} aria-hidden={isSheetOpen}>
+        <View collapsable={false} aria-hidden={isSheetOpen} style={{ flex: 1 }}>
           {children}
-        </Column>
+        </View>
       </BottomSheetModalProvider>
       <ToastHost persistentToast={persistentToast} />
       <ConfirmationHost />

@@ -4,6 +4,9 @@ import { findCardPerk, findHeldCard } from "@/domain/held-cards";
 import { type TapTarget } from "@/domain/reminder-notifications";
 import { type Wallet } from "@/domain/wallet";
 import { showToast } from "@/shared/feedback/toast-store";
+import { confirmDiscard } from "@/shared/forms/discard-guard";
+import { unsavedSheetFlag } from "@/shared/forms/form-sheet";
+import { closeConfirmation } from "@/shared/overlays/confirmation";
 
 function isTargetDeleted(wallet: Wallet, target: TapTarget): boolean {
   return (
@@ -29,16 +32,25 @@ function resetNavigation(target: TapTarget): void {
   }
 }
 
-/** Leaves every open screen and sheet for `target`, or for the Wallet if `target` was deleted. */
-export function openTapTarget(wallet: Wallet, target: TapTarget): void {
-  if (!wallet.settings.hasOnboarded) {
-    return;
-  }
+function navigateToTarget(wallet: Wallet, target: TapTarget): void {
   if (isTargetDeleted(wallet, target)) {
     resetNavigation({ kind: "wallet" });
     const subject = target.kind === "perk" ? "credit" : "card";
     showToast({ kind: "error", message: `That ${subject} is no longer in your wallet.` });
   } else {
     resetNavigation(target);
+  }
+}
+
+/** Leaves every open screen and sheet for `target`, or for the Wallet if `target` was deleted. */
+export function openTapTarget(wallet: Wallet, target: TapTarget): void {
+  if (!wallet.settings.hasOnboarded) {
+    return;
+  }
+  closeConfirmation();
+  if (unsavedSheetFlag.isHeld()) {
+    confirmDiscard(() => navigateToTarget(wallet, target));
+  } else {
+    navigateToTarget(wallet, target);
   }
 }

@@ -87,6 +87,17 @@ describe("a notification tap while the app runs", () => {
     expect(getRouteName()).toBe("Credits");
   });
 
+  it("asks before it closes a sheet with unsaved input", async () => {
+    const services = await renderApp({ wallet: createTestWallet() });
+    await pressButton(/^Test Card/);
+    await pressButton("Add a credit");
+    await enterText("Amount", "25");
+    await tapNotification(services, CREDITS_TARGET);
+    expect(getRouteName()).toBe("CardDetail");
+    await pressButton("Discard");
+    expect(getRouteName()).toBe("Credits");
+  });
+
   it("closes the Perk sheet", async () => {
     const services = await launchFromNotification(PERK_TARGET);
     await tapNotification(services, CREDITS_TARGET);

@@ -1,9 +1,12 @@
 import { type ReactElement, type ReactNode } from "react";
 
 import { Button } from "@/shared/components/button";
+import { createMountedFlag } from "@/shared/overlays/mounted-flag";
 import { Sheet } from "@/shared/overlays/sheet";
 
 import { confirmDiscard } from "./discard-guard";
+
+export const unsavedSheetFlag = createMountedFlag();
 
 interface FormSheetProps {
   readonly title: string;
@@ -23,6 +26,7 @@ export function FormSheet({
   onClose,
   ...props
 }: FormSheetProps): ReactElement {
+  unsavedSheetFlag.useHold(isDirty);
   return (
     <Sheet
       {...props}

@@ -26,7 +26,7 @@ export function requestConfirmation(confirmation: Confirmation): void {
   useConfirmationStore.setState({ confirmation });
 }
 
-function closeConfirmation(): void {
+export function closeConfirmation(): void {
   useConfirmationStore.setState({ confirmation: null });
 }
 

@@ -6,6 +6,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Column, Surface } from "@/shared/components/stack";
 import { Text } from "@/shared/components/text";
 
+import { createMountedFlag } from "./mounted-flag";
+
+export const openDialogFlag = createMountedFlag();
+
 interface DialogProps {
   readonly title: string;
   /** Called on Android's back button. */
@@ -17,6 +21,7 @@ interface DialogProps {
 export function Dialog({ title, onClose, children }: DialogProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  openDialogFlag.useHold(true);
   return (
     <Modal
       transparent

@@ -16,7 +16,10 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   };
 });
 
-// Metro bundles the sheet's source. Its CommonJS build cannot be compiled to worklets.
+// Metro bundles these from source. Their CommonJS builds cannot be compiled to worklets.
+jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
+  jest.requireActual("react-native-gesture-handler/src/components/ReanimatedSwipeable"),
+);
 jest.mock("@gorhom/bottom-sheet", () => jest.requireActual("@gorhom/bottom-sheet/src"));
 
 // The test renderer has no native view handles.

@@ -12,11 +12,6 @@ import {
 } from "@/test/render-app";
 import { applyAction, createPerk, createTestWallet, PERK_KEY } from "@/test/wallets";
 
-// Metro bundles the component's source. Its CommonJS build cannot be compiled to worklets.
-jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
-  jest.requireActual("react-native-gesture-handler/src/components/ReanimatedSwipeable"),
-);
-
 async function renderPerkSheet(wallet = createTestWallet()) {
   const services = await renderApp({ wallet, permission: "granted" });
   await pressButton(/^Dining credit/);

@@ -15,11 +15,6 @@ import {
 } from "@/test/render-app";
 import { addClaims, applyAction, createPerk, createTestWallet, PERK_KEY } from "@/test/wallets";
 
-// Metro bundles the component's source. Its CommonJS build cannot be compiled to worklets.
-jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
-  jest.requireActual("react-native-gesture-handler/src/components/ReanimatedSwipeable"),
-);
-
 const SIX_DOLLAR_CLAIM = { amount: 600, claimedOn: "2027-04-10" };
 const MULTI_YEAR_TERMS = { amount: 12_000, period: "multiyear", periodMonths: 48 };
 const FREE_NIGHT_TERMS = {

@@ -192,3 +192,13 @@ describe("a notification tap after the recap was read", () => {
     expect(isRecapOpen()).toBe(false);
   });
 });
+
+it("does not open under a dialog", async () => {
+  const services = await renderApp({ wallet });
+  await pressButton(/^Test Card/);
+  await pressButton("Card options");
+  await pressButton("Delete card");
+  await foregroundOn(services, "2027-05-01");
+  await pressButton("Cancel");
+  expect(isRecapOpen()).toBe(false);
+});

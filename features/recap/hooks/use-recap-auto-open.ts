@@ -9,6 +9,7 @@ import { useWalletStore } from "@/core/store/hooks";
 import { updateSettings } from "@/domain/actions/settings";
 import { isRecapDue } from "@/domain/recap";
 import { type Settings } from "@/domain/schemas/wallet";
+import { openDialogFlag } from "@/shared/overlays/dialog";
 import { useIsSheetOpen } from "@/shared/overlays/open-sheets";
 
 /** The OS reports a notification tap shortly after the foreground event that the tap caused. */
@@ -36,6 +37,7 @@ function isScreenInterruptible(): boolean {
   return (
     INTERRUPTIBLE_ROUTES.some((name) => name === routeName) &&
     !Keyboard.isVisible() &&
+    !openDialogFlag.isHeld() &&
     !useNotificationOpenStore.getState().isOpenedFromNotification
   );
 }
