@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useDeferredValue, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 
 import { type CardReturn } from "@/domain/card-ranking";
 import { TextButton } from "@/shared/components/button";
@@ -33,8 +33,6 @@ export function PurchaseResults({ title }: { readonly title: ReactElement }): Re
   const { paidRow, payWithCard } = usePayment(form.draft);
   const [openRow, setOpenRow] = useState<CardReturn>();
   const [bestRow] = rows;
-  // A keystroke draws the fields and the best pick first, and the rows after them.
-  const deferredSections = useDeferredValue(sections);
   return (
     <>
       <GroupedList
@@ -60,7 +58,7 @@ export function PurchaseResults({ title }: { readonly title: ReactElement }): Re
             </Column>
           </>
         }
-        sections={paidRow ? [] : deferredSections}
+        sections={paidRow ? [] : sections}
         getItemKey={({ key }) => key}
         renderItem={(item) => <ResultRow item={item} onOpenReturn={setOpenRow} />}
         renderSectionHeader={(section) => (

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, type ReactElement } from "react";
+import { type ReactElement } from "react";
 
 import { openPerkSheet } from "@/core/navigation/perk-sheet-store";
 import { type CardReturn } from "@/domain/card-ranking";
@@ -54,10 +54,7 @@ interface ResultRowProps {
   readonly onOpenReturn: (row: CardReturn) => void;
 }
 
-export const ResultRow = memo(function ResultRow({
-  item,
-  onOpenReturn,
-}: ResultRowProps): ReactElement {
+export function ResultRow({ item, onOpenReturn }: ResultRowProps): ReactElement {
   const navigation = useNavigation();
   if (item.type === "credit") {
     return <ApplicableCreditRow credit={item.credit} />;
@@ -88,4 +85,4 @@ export const ResultRow = memo(function ResultRow({
       onPress={() => onOpenReturn(row)}
     />
   );
-});
+}
