@@ -30,3 +30,20 @@ export function memoizeByIdentity<I extends object, O>(compute: (input: I) => O)
     return output;
   };
 }
+
+/** Like `memoizeByIdentity`, but recomputes when `argument` differs from the input's last one. */
+export function memoizeLatest<I extends object, A, O>(
+  compute: (input: I, argument: A) => O,
+  isEqual: (first: A, second: A) => boolean = Object.is,
+): (input: I, argument: A) => O {
+  const cache = new WeakMap<I, { argument: A; output: O }>();
+  return (input, argument) => {
+    const entry = cache.get(input);
+    if (entry && isEqual(entry.argument, argument)) {
+      return entry.output;
+    }
+    const output = compute(input, argument);
+    cache.set(input, { argument, output });
+    return output;
+  };
+}

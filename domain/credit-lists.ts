@@ -1,5 +1,6 @@
+import { memoizeLatest } from "./collections";
 import { addDays, compareDates, getLaterDate, type DateWindow, type LocalDate } from "./dates";
-import { isPerkTracked, listTrackedPerks, type HeldCard } from "./held-cards";
+import { isPerkTracked, listHeldCards, listTrackedPerks, type HeldCard } from "./held-cards";
 import { getFeeYear } from "./periods";
 import { getPerkPeriod, isMultiYear, listPerkPeriods, type PerkPeriod } from "./perk-periods";
 import { type Claim } from "./schemas/wallet";
@@ -17,15 +18,27 @@ export function listTrackedPeriods(wallet: Wallet, range: DateWindow): PerkPerio
     .sort(compareByDeadline);
 }
 
+const listCardPeriodsOn = memoizeLatest((card: HeldCard, date: LocalDate): readonly PerkPeriod[] =>
+  card.perks
+    .filter((perk) => isPerkTracked(card, perk))
+    .flatMap((perk) => getPerkPeriod(card, perk, date) ?? []),
+);
+
+/** A period keeps its identity until its card or `date` changes. */
+function listPeriodsOn(wallet: Wallet, date: LocalDate): PerkPeriod[] {
+  return listHeldCards(wallet).flatMap((card) => listCardPeriodsOn(card, date));
+}
+
+/** Lists the current period of each tracked, expiring perk, soonest deadline first. */
 export function listCurrentPeriods(wallet: Wallet, today: LocalDate): PerkPeriod[] {
-  return listTrackedPeriods(wallet, { start: today, end: today });
+  return listPeriodsOn(wallet, today)
+    .filter(({ perk }) => !isMultiYear(perk))
+    .sort(compareByDeadline);
 }
 
 /** Lists the current cycle of each tracked multi-year perk, used or not. */
 export function listMultiYearPeriods(wallet: Wallet, today: LocalDate): PerkPeriod[] {
-  return listTrackedPerks(wallet)
-    .filter(({ perk }) => isMultiYear(perk))
-    .flatMap(({ card, perk }) => getPerkPeriod(card, perk, today) ?? []);
+  return listPeriodsOn(wallet, today).filter(({ perk }) => isMultiYear(perk));
 }
 
 function wasClosedOn(card: HeldCard, date: LocalDate): boolean {

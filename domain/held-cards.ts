@@ -1,4 +1,4 @@
-import { groupBy, indexBy, memoizeByIdentity } from "./collections";
+import { groupBy, indexBy, memoizeByIdentity, memoizeLatest } from "./collections";
 import { compareDates } from "./dates";
 import { getReadOnlyCardIds } from "./free-tier";
 import { type CatalogCard, type CatalogPerk } from "./schemas/catalog";
@@ -36,6 +36,12 @@ export interface HeldCard extends UserCard {
   /** Neither closed nor read-only, so it accepts claims and edits. */
   readonly isEditable: boolean;
   readonly perks: readonly HeldPerk[];
+}
+
+/** Everything that a `HeldCard` is built from, besides its `UserCard`. */
+interface CardSources extends Pick<HeldCard, "product" | "owner" | "name" | "isReadOnly"> {
+  readonly states: readonly PerkState[];
+  readonly claims: readonly Claim[];
 }
 
 const NO_CLAIMS: Claim[] = [];
@@ -79,10 +85,9 @@ const groupPerkStates = memoizeByIdentity((states: readonly PerkState[]) =>
   groupBy(states, (state) => state.userCardId),
 );
 
-function joinPerks(wallet: Wallet, card: UserCard, product: CatalogCard): HeldPerk[] {
-  const states = groupPerkStates(wallet.perkStates).get(card.id) ?? [];
+function joinPerks(card: UserCard, { product, states, claims }: CardSources): HeldPerk[] {
   const statesByPerkId = indexBy(states, (state) => state.perkId);
-  const claimsByPerkId = groupActiveClaims(wallet.claimsByCardId.get(card.id) ?? NO_CLAIMS);
+  const claimsByPerkId = groupActiveClaims(claims);
   return [...product.perks, ...(card.customPerks ?? [])].map((perk, index) => {
     const key = { userCardId: card.id, perkId: perk.id };
     const state = statesByPerkId.get(perk.id) ?? createPerkState(key);
@@ -97,6 +102,32 @@ function joinPerks(wallet: Wallet, card: UserCard, product: CatalogCard): HeldPe
     };
   });
 }
+
+function areSourcesEqual(first: CardSources, second: CardSources): boolean {
+  return (
+    first.claims === second.claims &&
+    first.product === second.product &&
+    first.owner === second.owner &&
+    first.name === second.name &&
+    first.isReadOnly === second.isReadOnly &&
+    first.states.length === second.states.length &&
+    first.states.every((state, index) => state === second.states[index])
+  );
+}
+
+const joinCard = memoizeLatest((card: UserCard, sources: CardSources): HeldCard => {
+  const { product, owner, name, isReadOnly } = sources;
+  return {
+    ...card,
+    product,
+    owner,
+    name,
+    label: owner.isPrimary ? name : `${owner.name}’s ${name}`,
+    isReadOnly,
+    isEditable: !isReadOnly && !card.closedOn,
+    perks: joinPerks(card, sources),
+  };
+}, areSourcesEqual);
 
 function getRequired<T>(recordsById: ReadonlyMap<string, T>, id: string): T {
   const record = recordsById.get(id);
@@ -126,28 +157,26 @@ function assignCardNames(
   return namesById;
 }
 
-/** Lists every card, closed ones too, in the order they were added. */
+/**
+ * Lists every card, closed ones too, in the order they were added. A card that an action did not
+ * affect keeps its identity, so its cached results and memoized rows stay valid.
+ */
 export const listHeldCards = memoizeByIdentity((wallet: Wallet): readonly HeldCard[] => {
   const productsById = indexBy(wallet.cardSnapshots, ({ id }) => id);
   const personsById = indexBy(wallet.persons, ({ id }) => id);
   const namesById = assignCardNames(wallet.userCards, productsById);
   const readOnlyIds = getReadOnlyCardIds(wallet);
-  return wallet.userCards.map((card) => {
-    const product = getRequired(productsById, card.catalogCardId);
-    const owner = getRequired(personsById, card.ownerId);
-    const name = getRequired(namesById, card.id);
-    const isReadOnly = readOnlyIds.has(card.id);
-    return {
-      ...card,
-      product,
-      owner,
-      name,
-      label: owner.isPrimary ? name : `${owner.name}’s ${name}`,
-      isReadOnly,
-      isEditable: !isReadOnly && !card.closedOn,
-      perks: joinPerks(wallet, card, product),
-    };
-  });
+  const statesByCardId = groupPerkStates(wallet.perkStates);
+  return wallet.userCards.map((card) =>
+    joinCard(card, {
+      product: getRequired(productsById, card.catalogCardId),
+      owner: getRequired(personsById, card.ownerId),
+      name: getRequired(namesById, card.id),
+      isReadOnly: readOnlyIds.has(card.id),
+      states: statesByCardId.get(card.id) ?? [],
+      claims: wallet.claimsByCardId.get(card.id) ?? NO_CLAIMS,
+    }),
+  );
 });
 
 export function listOpenCards(wallet: Wallet): HeldCard[] {

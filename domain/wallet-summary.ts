@@ -1,5 +1,5 @@
-import { sumBy } from "./collections";
-import { getEarlierDate, type DateWindow, type LocalDate } from "./dates";
+import { memoizeLatest, sumBy } from "./collections";
+import { getEarlierDate, type LocalDate } from "./dates";
 import { getFeeYearResult, type FeeYearResult } from "./fees";
 import { isPerkTracked, listHeldCards, type HeldCard, type HeldPerk } from "./held-cards";
 import { type Cents } from "./money";
@@ -47,7 +47,8 @@ export interface WalletSummary {
   readonly cards: readonly CardSummary[];
 }
 
-export function summarizeCard(card: HeldCard, today: LocalDate): CardSummary {
+/** Returns the same object until `card` or `today` changes. */
+export const summarizeCard = memoizeLatest((card: HeldCard, today: LocalDate): CardSummary => {
   const feeYear = getFeeYear(card, getEarlierDate(today, card.closedOn));
   const perks = card.perks.map((perk) => {
     const period = getPerkPeriod(card, perk, today);
@@ -61,37 +62,41 @@ export function summarizeCard(card: HeldCard, today: LocalDate): CardSummary {
     countsInNet: today <= feeYear.end,
     perks,
   };
-}
+});
 
-function calculateTotals(cards: readonly HeldCard[], today: LocalDate): Totals {
+const calculateCardTotals = memoizeLatest((card: HeldCard, today: LocalDate): Totals => {
+  const month = getCalendarWindow("monthly", today);
+  const quarter = getCalendarWindow("quarterly", today);
   const year = getCalendarWindow("annual", today);
-  const restOfYear = { start: today, end: year.end };
-  const periods = cards.flatMap((card) =>
-    card.perks.flatMap((perk) =>
-      isPerkTracked(card, perk) ? listPerkPeriods(card, perk, restOfYear) : [],
-    ),
-  );
-  const sumClaimed = (window: DateWindow): Cents =>
-    sumBy(cards, (card) => sumCardClaims(card, window));
-  const calculateExpiringTotal = (window: DateWindow): Total => ({
-    claimed: sumClaimed(window),
-    remaining: sumRemaining(periods.filter(({ end }) => end <= window.end)),
-  });
+  const periods = card.perks
+    .filter((perk) => isPerkTracked(card, perk))
+    .flatMap((perk) => listPerkPeriods(card, perk, { start: today, end: year.end }));
   return {
-    month: calculateExpiringTotal(getCalendarWindow("monthly", today)),
-    quarter: calculateExpiringTotal(getCalendarWindow("quarterly", today)),
+    month: {
+      claimed: sumCardClaims(card, month),
+      remaining: sumRemaining(periods.filter(({ end }) => end <= month.end)),
+    },
+    quarter: {
+      claimed: sumCardClaims(card, quarter),
+      remaining: sumRemaining(periods.filter(({ end }) => end <= quarter.end)),
+    },
     year: {
-      claimed: sumClaimed(year),
+      claimed: sumCardClaims(card, year),
       remaining: sumRemaining(
         periods.filter(({ start, end }) => start <= today || end <= year.end),
       ),
     },
   };
-}
+});
 
 export function summarizeCards(cards: readonly HeldCard[], today: LocalDate): WalletSummary {
+  const cardTotals = cards.map((card) => calculateCardTotals(card, today));
+  const sumTotals = (span: keyof Totals): Total => ({
+    claimed: sumBy(cardTotals, (totals) => totals[span].claimed),
+    remaining: sumBy(cardTotals, (totals) => totals[span].remaining),
+  });
   return {
-    totals: calculateTotals(cards, today),
+    totals: { month: sumTotals("month"), quarter: sumTotals("quarter"), year: sumTotals("year") },
     cards: cards.map((card) => summarizeCard(card, today)),
   };
 }

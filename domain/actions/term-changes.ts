@@ -1,5 +1,6 @@
+import { indexBy } from "../collections";
 import { addDays, type LocalDate } from "../dates";
-import { findHeldCard, listHeldCards, type CardPerk } from "../held-cards";
+import { listHeldCards, type CardPerk } from "../held-cards";
 import { getPeriodWindow } from "../periods";
 import { getPerkPeriod } from "../perk-periods";
 import { type PerkState } from "../schemas/wallet";
@@ -47,8 +48,12 @@ export function recordTermChanges(
   nextWallet: Wallet,
   today: LocalDate,
 ): Wallet {
-  const states = listHeldCards(nextWallet).flatMap((card) => {
-    const previousCard = findHeldCard(previousWallet, card.id);
+  const previousCards = indexBy(listHeldCards(previousWallet), ({ id }) => id);
+  const changedCards = listHeldCards(nextWallet).filter(
+    (card) => card !== previousCards.get(card.id),
+  );
+  const states = changedCards.flatMap((card) => {
+    const previousCard = previousCards.get(card.id);
     return card.perks.flatMap((perk) => {
       const previousPerk = previousCard?.perks.find(({ terms }) => terms.id === perk.terms.id);
       const previous = previousCard && previousPerk && { card: previousCard, perk: previousPerk };
