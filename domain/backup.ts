@@ -4,10 +4,16 @@ import { type LocalDate } from "./dates";
 import { LIMITS } from "./limits";
 import { createFailure, type Failure, type Result } from "./result";
 import { type CatalogCard } from "./schemas/catalog";
-import { type Settings } from "./schemas/wallet";
+import { SCHEMA_VERSION, type Settings } from "./schemas/wallet";
 import { formatList, formatQuantity } from "./text";
 import { type Wallet } from "./wallet";
-import { createDamageFailure, decodeWallet, encodeWallet, NOT_A_BACKUP } from "./wallet-document";
+import {
+  createDamageFailure,
+  decodeWallet,
+  encodeClaims,
+  encodeSections,
+  NOT_A_BACKUP,
+} from "./wallet-document";
 
 /** Recognises a backup without valid JSON or a valid version by one of its keys. */
 const BACKUP_KEY_PATTERN = /"(persons|userCards|userCardId|perkStates|cardSnapshots)"\s*:/;
@@ -48,8 +54,12 @@ export function parseBackup(text: string, catalog: readonly CatalogCard[]): Resu
 
 /** Returns the text of a backup file. `exportedAt` is an ISO 8601 instant. */
 export function serializeBackup(wallet: Wallet, exportedAt: string): string {
-  const { schemaVersion, ...records } = encodeWallet(wallet);
-  return JSON.stringify({ schemaVersion, exportedAt, ...records });
+  return JSON.stringify({
+    schemaVersion: SCHEMA_VERSION,
+    exportedAt,
+    ...encodeSections(wallet),
+    claims: [...wallet.claimsByCardId.values()].flatMap(encodeClaims),
+  });
 }
 
 /** Returns `backup` with this device's own settings and with no recap due this month. */

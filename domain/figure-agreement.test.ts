@@ -86,7 +86,8 @@ describe.each(CASES)("the random wallet with seed=$seed on $today", ({ seed, tod
           userCardId === card.id &&
           getNaiveFeeYear(card, claimedOn) === getNaiveFeeYear(card, today),
       );
-      return { id: card.id, net: captured - card.annualFee };
+      const issuerChange = card.feeChanges?.find(({ changedOn }) => changedOn <= today);
+      return { id: card.id, net: captured - (issuerChange?.amount ?? card.annualFee) };
     });
 
   it("charts the raw claims of each month", () => {

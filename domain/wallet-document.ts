@@ -7,7 +7,9 @@ import { listHeldCards, type HeldCard } from "./held-cards";
 import { getPerkPeriod } from "./perk-periods";
 import { createFailure, createSuccess, type Failure, type Result } from "./result";
 import { type CatalogCard } from "./schemas/catalog";
+import { convertToDollars } from "./schemas/primitives";
 import {
+  claimListSchema,
   SCHEMA_VERSION,
   walletDocumentSchema,
   type Claim,
@@ -18,6 +20,9 @@ import { type Wallet } from "./wallet";
 type DocumentClaim = WalletDocument["claims"][number];
 
 const versionSchema = z.object({ schemaVersion: z.int().min(1) });
+
+/** The keys that a wallet and its document share. */
+const SECTION_KEYS = walletDocumentSchema.keyof().exclude(["schemaVersion", "claims"]).options;
 
 const SECTION_NAMES: Record<string, string> = {
   persons: "people",
@@ -133,20 +138,31 @@ export function decodeWallet(json: unknown, catalog: readonly CatalogCard[]): Re
     : createSuccess(buildWallet(document, cardSnapshots));
 }
 
-function buildDocument({ claimsByCardId, ...records }: Wallet): CompleteDocument {
-  return { ...records, schemaVersion: SCHEMA_VERSION, claims: [...claimsByCardId.values()].flat() };
-}
-
 /** Throws if `decodeWallet` would refuse `wallet` for a limit, a duplicate or a reference. */
-export function assertDecodable(wallet: Wallet): void {
-  const document = buildDocument(wallet);
+export function assertDecodable({ claimsByCardId, ...sections }: Wallet): void {
+  const claims = [...claimsByCardId.values()].flat();
+  const document: CompleteDocument = { ...sections, schemaVersion: SCHEMA_VERSION, claims };
   const defect = findExceededLimit(document) ?? findInconsistency(document);
   if (defect) {
     throw new Error(`The wallet would not load again: ${defect}`);
   }
 }
 
-/** Throws if a record of `wallet` does not match its schema. */
-export function encodeWallet(wallet: Wallet): z.input<typeof walletDocumentSchema> {
-  return walletDocumentSchema.encode(buildDocument(wallet));
+/**
+ * Returns the JSON of each section of `wallet`, other than its claims, that is not also that of
+ * `previous`. Throws if a record does not match its schema.
+ */
+export function encodeSections(wallet: Wallet, previous?: Wallet): Record<string, unknown> {
+  const changedKeys = SECTION_KEYS.filter((key) => wallet[key] !== previous?.[key]);
+  return Object.fromEntries(
+    changedKeys.map((key) => [key, z.encode(walletDocumentSchema.shape[key], wallet[key])]),
+  );
+}
+
+/** Returns the JSON of `claims`. Throws if one does not match its schema. */
+export function encodeClaims(claims: readonly Claim[]): unknown[] {
+  // Zod compiles only parsing, so `encode` is several times slower than this.
+  const json = claims.map((claim) => ({ ...claim, amount: convertToDollars(claim.amount) }));
+  claimListSchema.parse(json);
+  return json;
 }

@@ -1,6 +1,6 @@
 import { unwrapResult } from "@/dev/samples/builders";
 import { createMemoryStorage } from "@/dev/stand-ins/memory-storage";
-import { deleteCard } from "@/domain/actions/cards";
+import { closeCard, deleteCard } from "@/domain/actions/cards";
 import { createRepository, reopenWallet, storeWallet } from "@/test/stored-wallets";
 import { addClaims, applyAction, createProduct, createTestWallet } from "@/test/wallets";
 
@@ -54,6 +54,15 @@ describe("saveWallet", () => {
     ]);
   });
 
+  it("keeps an edited section through a later save that reuses it", async () => {
+    const { storage, repository, wallet } = await openRepository();
+    const editedWallet = applyAction(wallet, closeCard, { userCardId: "card-2" });
+    const claimedWallet = addClaims(editedWallet, NEW_CLAIM);
+    await repository.saveWallet(editedWallet);
+    await repository.saveWallet(claimedWallet);
+    expect(await reopenWallet(storage)).toEqual(claimedWallet);
+  });
+
   it("removes the claims of a deleted card", async () => {
     const { storage, repository, wallet } = await openRepository();
     await repository.saveWallet(applyAction(wallet, deleteCard, { userCardId: "card-1" }));
@@ -83,6 +92,15 @@ describe("saveWallet", () => {
     ["claims of a missing card", (wallet) => ({ ...wallet, userCards: wallet.userCards.slice(1) })],
     ["no primary person", (wallet) => ({ ...wallet, persons: [] })],
     ["invalid settings", (wallet) => ({ ...wallet, settings: {} })],
+    [
+      "an invalid claim date",
+      (wallet) => {
+        const claims = wallet.claimsByCardId
+          .get("card-1")
+          .map((claim) => ({ ...claim, claimedOn: "2027-02-30" }));
+        return { ...wallet, claimsByCardId: new Map([["card-1", claims]]) };
+      },
+    ],
     [
       "a repeated claim id",
       (wallet) => addClaims(wallet, ...Array(2).fill({ ...NEW_CLAIM, claimId: "same" })),

@@ -3,13 +3,14 @@ import * as z from "zod";
 import { type KeyValueStorage } from "@/core/services/key-value-storage";
 import { type Services } from "@/core/services/services";
 import { createFailure, createSuccess, mapResult, type Result } from "@/domain/result";
-import { claimSchema, SCHEMA_VERSION, type Claim } from "@/domain/schemas/wallet";
+import { SCHEMA_VERSION, type Claim } from "@/domain/schemas/wallet";
 import { type Wallet } from "@/domain/wallet";
 import {
   assertDecodable,
   checkVersion,
   decodeWallet,
-  encodeWallet,
+  encodeClaims,
+  encodeSections,
 } from "@/domain/wallet-document";
 
 import { readJson, writeJson } from "./json-values";
@@ -17,7 +18,6 @@ import { readJson, writeJson } from "./json-values";
 export const ROOT_KEY = "earnback/wallet";
 const CLAIM_KEY_PREFIX = "earnback/claims/";
 
-const claimListSchema = z.array(claimSchema);
 const rootSchema = z.looseObject({
   schemaVersion: z.literal(SCHEMA_VERSION),
   claimKeys: z.array(z.object({ userCardId: z.string(), key: z.string() })),
@@ -26,8 +26,13 @@ const rootSchema = z.looseObject({
 /** The wallet's claim list that each storage key holds. Lists are compared by identity. */
 type ClaimListsByKey = Map<string, Claim[] | undefined>;
 
-interface StoredWallet {
+interface EncodedWallet {
   readonly wallet: Wallet;
+  /** The JSON of the sections of `wallet`. A save reuses those that have not changed. */
+  readonly sections: Record<string, unknown>;
+}
+
+interface StoredWallet extends EncodedWallet {
   readonly claimLists: ClaimListsByKey;
 }
 
@@ -64,10 +69,11 @@ async function readStoredWallet(storage: KeyValueStorage): Promise<Result<Stored
   if (versionFailure) {
     return versionFailure;
   }
-  const { claimKeys, ...records } = rootSchema.parse(rootJson);
+  const { claimKeys, ...sections } = rootSchema.parse(rootJson);
   const claims = await Promise.all(claimKeys.map(({ key }) => readClaimList(storage, key)));
-  return mapResult(decodeWallet({ ...records, claims: claims.flat() }, []), (wallet) => ({
+  return mapResult(decodeWallet({ ...sections, claims: claims.flat() }, []), (wallet) => ({
     wallet,
+    sections,
     claimLists: new Map(
       claimKeys.map(({ userCardId, key }) => [key, wallet.claimsByCardId.get(userCardId)]),
     ),
@@ -117,7 +123,7 @@ export function createWalletRepository({
 }: Pick<Services, "storage" | "createId">): WalletRepository {
   /** The lists that the stored root may name. Undefined until a load or a save succeeds. */
   let storedLists: ClaimListsByKey | undefined;
-  let storedWallet: Wallet | undefined;
+  let lastStored: EncodedWallet | undefined;
   let isFreshInstall = false;
   let hasLoadFailed = false;
 
@@ -132,9 +138,9 @@ export function createWalletRepository({
         throw new Error(`The value for key=${ROOT_KEY} is missing after a failed read`);
       }
       storedLists = result.value?.claimLists ?? new Map();
-      storedWallet = result.value?.wallet;
+      lastStored = result.value ?? undefined;
       isFreshInstall = result.value === null;
-      return createSuccess(storedWallet ?? null);
+      return createSuccess(lastStored?.wallet ?? null);
     } catch (error) {
       console.warn("Failed to load the wallet", error);
       hasLoadFailed = true;
@@ -144,13 +150,13 @@ export function createWalletRepository({
 
   async function writeClaimList(claims: Claim[]): Promise<string> {
     const key = `${CLAIM_KEY_PREFIX}${createId()}`;
-    await writeJson(storage, key, claimListSchema.encode(claims));
+    await writeJson(storage, key, encodeClaims(claims));
     return key;
   }
 
   async function writeWallet(wallet: Wallet): Promise<void> {
-    assertChangesDecodable(wallet, storedWallet);
-    const records = encodeWallet({ ...wallet, claimsByCardId: new Map() });
+    assertChangesDecodable(wallet, lastStored?.wallet);
+    const sections = { ...lastStored?.sections, ...encodeSections(wallet, lastStored?.wallet) };
     if (isFreshInstall) {
       // A null root distinguishes an interrupted first save from a lost root.
       await writeJson(storage, ROOT_KEY, null);
@@ -166,9 +172,9 @@ export function createWalletRepository({
     }
     // The root write can take effect and still reject, so both sets of keys stay until it resolves.
     storedLists &&= new Map([...storedLists, ...nextLists]);
-    await writeJson(storage, ROOT_KEY, { ...records, claims: undefined, claimKeys });
+    await writeJson(storage, ROOT_KEY, { schemaVersion: SCHEMA_VERSION, ...sections, claimKeys });
     storedLists = nextLists;
-    storedWallet = wallet;
+    lastStored = { wallet, sections };
   }
 
   async function saveWallet(wallet: Wallet): Promise<void> {

@@ -3,9 +3,9 @@ import fc from "fast-check";
 import { createContext, createSequentialId } from "@/dev/samples/builders";
 import { applyAction, createPerk, createTestWallet } from "@/test/wallets";
 
+import { parseBackup, serializeBackup } from "../backup";
 import { listCurrentPeriods } from "../credit-lists";
 import { addDays } from "../dates";
-import { decodeWallet, encodeWallet } from "../wallet-document";
 import { summarizeWallet } from "../wallet-summary";
 import { applyAutoClaims } from "./auto-claims";
 import { closeCard, deleteCard, editCard, reopenCard } from "./cards";
@@ -110,7 +110,7 @@ it("restores the totals when a claim is undone", () => {
 
 it("leaves a wallet that can be stored and loaded", () => {
   assertAfterAnySteps(({ wallet }) => {
-    expect(decodeWallet(JSON.parse(JSON.stringify(encodeWallet(wallet))), [])).toEqual({
+    expect(parseBackup(serializeBackup(wallet, "2027-04-20T19:00:00.000Z"), [])).toEqual({
       ok: true,
       value: wallet,
     });

@@ -2,7 +2,11 @@ import * as z from "zod";
 
 import { LIMITS } from "../limits";
 
-/** JSON holds dollars and memory holds integer cents. This codec is the only conversion. */
+export function convertToDollars(cents: number): number {
+  return cents / 100;
+}
+
+/** JSON holds dollars and memory holds integer cents. */
 export const moneySchema = z.codec(
   z
     .number()
@@ -13,7 +17,7 @@ export const moneySchema = z.codec(
       "Expected at most two decimal places",
     ),
   z.number(),
-  { decode: (dollars) => Math.round(dollars * 100), encode: (cents) => cents / 100 },
+  { decode: (dollars) => Math.round(dollars * 100), encode: convertToDollars },
 );
 
 /** Printable ASCII without JSON escapes, short enough that a full wallet fits in a backup. */

@@ -93,6 +93,9 @@ export const claimSchema = z.object({
   isAutomatic: z.boolean().optional(),
 });
 
+/** Compiled, because claims are nearly all of what a launch or an import validates. */
+export const claimListSchema = z.compile(z.array(claimSchema));
+
 export const signupBonusSchema = z.object({
   userCardId: idSchema,
   spendTarget: moneySchema,
@@ -126,7 +129,7 @@ export const walletDocumentSchema = z.object({
   persons: z.array(personSchema),
   userCards: z.array(userCardSchema),
   perkStates: z.array(perkStateSchema),
-  claims: z.array(claimSchema),
+  claims: claimListSchema,
   signupBonuses: z.array(signupBonusSchema),
   pointValuations: z.array(pointValuationSchema),
   settings: settingsSchema,
