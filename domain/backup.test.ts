@@ -2,7 +2,7 @@ import { CATALOG } from "@/catalog/catalog";
 import { unwrapResult } from "@/dev/samples/builders";
 import minimalBackup from "@/test/fixtures/backup-v1-minimal.json";
 import backup from "@/test/fixtures/backup-v1.json";
-import { createTestWallet } from "@/test/wallets";
+import { createPerk, createProduct, createTestWallet } from "@/test/wallets";
 
 import {
   checkBackupSize,
@@ -63,6 +63,26 @@ describe("a backup without optional fields", () => {
   ])("dates a claim on %s", (_name, claimedAt, expectedDate) => {
     const text = editBackup(({ claims }) => (claims[0].claimedAt = claimedAt), minimalBackup);
     expect(parseWallet(text).claimsByCardId.get("card-1")[0].claimedOn).toBe(expectedDate);
+  });
+
+  it("keeps the date of a claim that was entered before the anniversary was set", () => {
+    const product = createProduct({
+      perks: [createPerk({ period: "annual", resetBasis: "anniversary" })],
+    });
+    const text = editBackup((json) => {
+      json.userCards = [{ ...json.userCards[0], catalogCardId: product.id, anniversaryMonth: 3 }];
+      json.perkStates = [];
+      json.claims = [
+        {
+          ...json.claims[0],
+          perkId: "dining",
+          claimedAt: "2027-04-05T19:00:00.000Z",
+          periodStart: "2027-01-01",
+        },
+      ];
+    }, minimalBackup);
+    const wallet = unwrapResult(parseBackup(text, [product]));
+    expect(wallet.claimsByCardId.get("card-1")[0].claimedOn).toBe("2027-04-05");
   });
 });
 

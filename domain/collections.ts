@@ -47,3 +47,16 @@ export function memoizeLatest<I extends object, A, O>(
     return output;
   };
 }
+
+/** Caches every result of `compute` for the life of the process. */
+export function memoizeByValue<Inputs extends (string | number)[], O>(
+  compute: (...inputs: Inputs) => O,
+): (...inputs: Inputs) => O {
+  const cache = new Map<string, O>();
+  return (...inputs) => {
+    const cacheKey = inputs.join();
+    const output = cache.get(cacheKey) ?? compute(...inputs);
+    cache.set(cacheKey, output);
+    return output;
+  };
+}

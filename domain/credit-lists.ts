@@ -1,3 +1,4 @@
+import { wasClosedOn } from "./card-closures";
 import { memoizeLatest } from "./collections";
 import { addDays, compareDates, getLaterDate, type DateWindow, type LocalDate } from "./dates";
 import { isPerkTracked, listHeldCards, listTrackedPerks, type HeldCard } from "./held-cards";
@@ -39,10 +40,6 @@ export function listCurrentPeriods(wallet: Wallet, today: LocalDate): PerkPeriod
 /** Lists the current cycle of each tracked multi-year perk, used or not. */
 export function listMultiYearPeriods(wallet: Wallet, today: LocalDate): PerkPeriod[] {
   return listPeriodsOn(wallet, today).filter(({ perk }) => isMultiYear(perk));
-}
-
-function wasClosedOn(card: HeldCard, date: LocalDate): boolean {
-  return (card.closedSpans ?? []).some((span) => date >= span.closedOn && date < span.reopenedOn);
 }
 
 /** Lists the periods that ended in `range` with something left, latest deadline first. `range` must end before today. */

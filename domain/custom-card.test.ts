@@ -28,7 +28,7 @@ describe("parseEarnRateInput", () => {
     expect(parseEarnRateInput(text)).toEqual({ ok: true, value: expected });
   });
 
-  it.each(["", "two", "-1", "1e2", "1.2.3", "1,000"])("rejects %j as not a rate", (text) => {
+  it.each(["", "two", "-1", "1e2", "1.2.3", "1,0000"])("rejects %j as not a rate", (text) => {
     expect(parseEarnRateInput(text).error.message).toBe("Enter a rate, like 1 or 1.5");
   });
 

@@ -1,11 +1,8 @@
+import { parseDecimalInput } from "./decimal-input";
+import { LIMITS } from "./limits";
 import { type Cents } from "./money";
-import { createFailure, createSuccess, type Result } from "./result";
-import {
-  catalogCardSchema,
-  type CatalogCard,
-  type EarnRate,
-  type FaceColor,
-} from "./schemas/catalog";
+import { type Result } from "./result";
+import { type CatalogCard, type EarnRate, type FaceColor } from "./schemas/catalog";
 
 /** What the user enters for a card that is not in the catalogue. */
 export interface ProductTerms {
@@ -25,21 +22,19 @@ export const DEFAULT_PRODUCT_TERMS: ProductTerms = {
   rewardCurrency: "cash",
 };
 
-const multiplierSchema = catalogCardSchema.shape.earnRates.element.shape.multiplier;
-
 /** Parses a typed earn rate: `1.5`, `1,5`, `2x` or `2%`. */
 export function parseEarnRateInput(text: string): Result<number> {
-  const numberText = text
-    .trim()
-    .replace(/\s*[x×%]$/i, "")
-    .replace(/,(?=\d{0,2}$)/, ".");
-  if (!/^(\d+\.?|\d*\.\d+)$/.test(numberText)) {
-    return createFailure("invalid-input", "Enter a rate, like 1 or 1.5");
-  }
-  const rate = Number(numberText);
-  return multiplierSchema.safeParse(rate).success
-    ? createSuccess(rate)
-    : createFailure("invalid-input", `The highest rate is ${multiplierSchema.maxValue}`);
+  const hint = "Enter a rate, like 1 or 1.5";
+  return parseDecimalInput(text.trim().replace(/\s*[x×%]$/i, ""), {
+    max: LIMITS.earnRate,
+    allowsAnyPrecision: true,
+    errorCode: "invalid-input",
+    messages: {
+      malformed: hint,
+      negative: hint,
+      tooLarge: `The highest rate is ${LIMITS.earnRate}`,
+    },
+  });
 }
 
 function isBaseRate({ category, merchants }: EarnRate): boolean {

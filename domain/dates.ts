@@ -4,6 +4,9 @@ import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
+import { fromZonedTime } from "date-fns-tz/fromZonedTime";
+
+import { memoizeByValue } from "./collections";
 
 /** A calendar date without a time zone, as `YYYY-MM-DD`. String order is date order. */
 export type LocalDate = string;
@@ -19,19 +22,28 @@ export function toLocalDate(instant: Date): LocalDate {
   return formatISO(instant, { representation: "date" });
 }
 
-export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  return toLocalDate(addDaysToDate(parseISO(date), dayCount));
-}
+// The conversions in this file are memoized: lists, reminders and widgets convert the same few
+// hundred dates thousands of times, and `Date` and `Intl` are slow on Hermes.
+
+export const addDays = memoizeByValue((date: LocalDate, dayCount: number): LocalDate =>
+  toLocalDate(addDaysToDate(parseISO(date), dayCount)),
+);
 
 /** Adds `monthCount` months, clamping the day in shorter months. */
-export function addMonths(date: LocalDate, monthCount: number): LocalDate {
-  return toLocalDate(addMonthsToDate(parseISO(date), monthCount));
-}
+export const addMonths = memoizeByValue((date: LocalDate, monthCount: number): LocalDate =>
+  toLocalDate(addMonthsToDate(parseISO(date), monthCount)),
+);
 
 /** Returns 0 when `end` is `today`, and a negative count once it has passed. */
-export function countDaysLeft(today: LocalDate, end: LocalDate): number {
-  return differenceInCalendarDays(parseISO(end), parseISO(today));
-}
+export const countDaysLeft = memoizeByValue((today: LocalDate, end: LocalDate): number =>
+  differenceInCalendarDays(parseISO(end), parseISO(today)),
+);
+
+/** Returns the start of `hour` on `date` in `timeZone`, in ISO 8601. */
+export const getZonedInstant = memoizeByValue(
+  (date: LocalDate, hour: number, timeZone: string): string =>
+    fromZonedTime(`${date}T${String(hour).padStart(2, "0")}:00`, timeZone).toISOString(),
+);
 
 export function isInWindow(date: LocalDate, window: DateWindow): boolean {
   return date >= window.start && date <= window.end;
@@ -53,8 +65,13 @@ export function compareDates(first: LocalDate, second: LocalDate): number {
 }
 
 /** Formats `date` with a date-fns `pattern`. */
-export function formatDate(date: LocalDate, pattern: string): string {
-  return format(parseISO(date), pattern);
+export const formatDate = memoizeByValue((date: LocalDate, pattern: string): string =>
+  format(parseISO(date), pattern),
+);
+
+/** Formats `date` as "Sep 30". */
+export function formatMonthDay(date: LocalDate): string {
+  return formatDate(date, "MMM d");
 }
 
 /** Formats `date` as "Sep 30", adding the year when it is not the year of `today`. */

@@ -1,5 +1,6 @@
 import { addDays, getLaterDate, type LocalDate } from "./dates";
 import { getPaidFee } from "./fees";
+import { type HeldCard } from "./held-cards";
 import { type Cents } from "./money";
 import { getFeeYear, type Anniversary } from "./periods";
 import { type CatalogCard } from "./schemas/catalog";
@@ -44,6 +45,16 @@ export function getLatestListedFee(product: CatalogCard): Cents {
   return product.upcomingFee?.amount ?? product.defaultFee;
 }
 
+/** Returns the first renewal after `today` that the latest listed fee of `product` applies to. */
+function getNewFeeDate(
+  anniversary: Anniversary,
+  product: CatalogCard,
+  today: LocalDate,
+): LocalDate {
+  const lastDateOfOldFee = product.upcomingFee && addDays(product.upcomingFee.startsOn, -1);
+  return getRenewalDate(anniversary, getLaterDate(today, lastDateOfOldFee));
+}
+
 /**
  * Moves a holder who pays the listed fee to the issuer's new one, from the first renewal that it
  * applies to. A fee that the user set stays.
@@ -53,8 +64,7 @@ export function followListedFee(
   { previousFee, product, today }: ListedFeeChange,
 ): UserCard {
   const amount = getLatestListedFee(product);
-  const lastDateOfOldFee = product.upcomingFee && addDays(product.upcomingFee.startsOn, -1);
-  const changedOn = getRenewalDate(card, getLaterDate(today, lastDateOfOldFee));
+  const changedOn = getNewFeeDate(card, product, today);
   if (amount === previousFee || getPaidFee(card, getFeeYear(card, changedOn)) !== previousFee) {
     return card;
   }
@@ -62,4 +72,21 @@ export function followListedFee(
     ...card,
     feeChanges: [...(card.feeChanges ?? []), { changedOn, amount, scope: "onward" }],
   };
+}
+
+/** Returns the fee changes of `card`, with an issuer's pending one moved to the `edited` anniversary. */
+export function rescheduleFeeChanges(
+  card: HeldCard,
+  edited: Anniversary,
+  today: LocalDate,
+): UserCard["feeChanges"] {
+  const anniversary = { ...card, ...edited };
+  const renewsOn = getRenewalDate(card, today);
+  if (getRenewalDate(anniversary, today) === renewsOn) {
+    return card.feeChanges;
+  }
+  const changedOn = getNewFeeDate(anniversary, card.product, today);
+  return card.feeChanges?.map((change) =>
+    change.changedOn >= renewsOn ? { ...change, changedOn } : change,
+  );
 }

@@ -11,6 +11,7 @@ export const LIMITS = {
   reminderDays: 30,
   points: 10_000_000,
   centsPerPoint: 100,
+  earnRate: 100,
 } as const;
 
 export const FREE_CARD_COUNT = 3;

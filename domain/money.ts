@@ -1,12 +1,21 @@
+import { parseDecimalInput } from "./decimal-input";
 import { LIMITS } from "./limits";
-import { createFailure, createSuccess, type Result } from "./result";
+import { createFailure, mapResult, type Result } from "./result";
 
 /** An integer number of US cents. */
 export type Cents = number;
 
 const MINUS_SIGN = "−";
-const POINT_DECIMAL = /^(\d*|[1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d*))?$/;
-const COMMA_DECIMAL = /^(\d*),(\d{0,2})$/;
+
+export const AMOUNT_LIMIT_MESSAGE = `The most you can enter is ${formatMoney(LIMITS.amountCents)}`;
+
+export function convertToCents(dollars: number): Cents {
+  return Math.round(dollars * 100);
+}
+
+export function convertToDollars(cents: Cents): number {
+  return cents / 100;
+}
 
 /** Formats a non-negative integer with thousands separators: `60,000`. */
 export function formatCount(count: number): string {
@@ -30,32 +39,20 @@ export function formatSignedMoney(cents: Cents): string {
   return `${cents > 0 ? "+" : ""}${formatMoney(cents)}`;
 }
 
-/**
- * Parses a typed dollar amount without rounding. Zero is valid here, because a fee can be $0.
- * A comma separates thousands before three digits and decimals before one or two.
- */
+/** Parses a typed dollar amount. Zero is valid here, because a fee can be $0. */
 export function parseMoneyInput(text: string): Result<Cents> {
   const numberText = text.trim().replace(/^\$\s*|\s*\$$/, "");
   if (numberText === "") {
     return createFailure("invalid-amount", "Enter an amount");
   }
-  if (/^[-−–]\s*\$?[\d.,]+$/.test(numberText)) {
-    return createFailure("invalid-amount", "The amount can’t be negative");
-  }
-  const [, whole = "", fraction = ""] =
-    POINT_DECIMAL.exec(numberText) ?? COMMA_DECIMAL.exec(numberText) ?? [];
-  if (whole === "" && fraction === "") {
-    return createFailure("invalid-amount", "Enter a number, like 6 or 6.50");
-  }
-  if (fraction.length > 2) {
-    return createFailure("invalid-amount", "Use at most two decimal places");
-  }
-  const cents = Number(whole.replaceAll(",", "")) * 100 + Number(fraction.padEnd(2, "0"));
-  if (cents > LIMITS.amountCents) {
-    return createFailure(
-      "invalid-amount",
-      `The most you can enter is ${formatMoney(LIMITS.amountCents)}`,
-    );
-  }
-  return createSuccess(cents);
+  const dollars = parseDecimalInput(numberText, {
+    max: convertToDollars(LIMITS.amountCents),
+    errorCode: "invalid-amount",
+    messages: {
+      malformed: "Enter a number, like 6 or 6.50",
+      negative: "The amount can’t be negative",
+      tooLarge: AMOUNT_LIMIT_MESSAGE,
+    },
+  });
+  return mapResult(dollars, convertToCents);
 }

@@ -5,7 +5,7 @@ import { type Period, type ResetBasis } from "./schemas/catalog";
 
 export type RecurringPeriod = Exclude<Period, "multiyear">;
 
-export interface Schedule {
+interface Schedule {
   readonly period: RecurringPeriod;
   readonly resetBasis: ResetBasis;
 }

@@ -9,7 +9,7 @@ import {
 } from "./dates";
 import { type CardPerk, type HeldCard, type HeldPerk } from "./held-cards";
 import { type Cents } from "./money";
-import { listPeriodWindows } from "./periods";
+import { listPeriodWindows, MONTHS_PER_PERIOD } from "./periods";
 import { type CatalogPerk } from "./schemas/catalog";
 
 /** One period of one held perk, cut to the perk's start and end dates, with its balance. */
@@ -79,19 +79,24 @@ function createPerkPeriod(card: HeldCard, perk: HeldPerk, window: DateWindow): P
   return { card, perk, start, end, amount, claimed: total, remaining, remainingUseCount, isOpen };
 }
 
+export function getMonthCount({ period, periodMonths = 0 }: CatalogPerk): number {
+  return period === "multiyear" ? periodMonths : MONTHS_PER_PERIOD[period];
+}
+
+/** Returns a window of one whole period of `terms` that begins on `start`. */
+export function getWindowFrom(terms: CatalogPerk, start: LocalDate): DateWindow {
+  return { start, end: addDays(addMonths(start, getMonthCount(terms)), -1) };
+}
+
 /** Returns the running cycle of a multi-year perk, or the one that a claim on `date` would start. */
 function getMultiYearCycle(perk: HeldPerk, date: LocalDate): DateWindow {
-  const createCycle = (start: LocalDate): DateWindow => ({
-    start,
-    end: addDays(addMonths(start, perk.terms.periodMonths ?? 0), -1),
-  });
   let cycle: DateWindow | undefined;
   for (const { claimedOn } of [...perk.activeClaims].reverse()) {
     if (claimedOn <= date && (!cycle || claimedOn > cycle.end)) {
-      cycle = createCycle(claimedOn);
+      cycle = getWindowFrom(perk.terms, claimedOn);
     }
   }
-  return cycle && date <= cycle.end ? cycle : createCycle(date);
+  return cycle && date <= cycle.end ? cycle : getWindowFrom(perk.terms, date);
 }
 
 /** A multi-year perk never expires: the `end` of its period is the day before it returns. */

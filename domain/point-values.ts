@@ -1,11 +1,10 @@
+import { parseDecimalInput } from "./decimal-input";
 import { listOpenCards, type CardPerk } from "./held-cards";
 import { LIMITS } from "./limits";
 import { type Cents } from "./money";
-import { createFailure, createSuccess, type Result } from "./result";
+import { createFailure, type Result } from "./result";
 import { type RewardCurrency } from "./schemas/catalog";
 import { type Wallet } from "./wallet";
-
-const DECIMAL = /^(\d*)(?:[.,](\d*))?$/;
 
 /** Returns the entry of `defaults` for `currency`; an unlisted currency is points at one cent. */
 export function getRewardCurrency(
@@ -79,24 +78,19 @@ export function suggestCertificateValue(
     : perk.activeClaims[0]?.amount;
 }
 
-/** Parses typed cents per point without rounding. A comma or a point separates the decimals. */
+/** Parses typed cents per point: `1.5`, `1,5` or `1.5¢`. */
 export function parsePointValueInput(text: string): Result<number> {
   const numberText = text.trim().replace(/\s*(¢|c|cents?|cpp)$/i, "");
   if (numberText.includes("$")) {
     return createFailure("invalid-input", "Enter cents, not dollars, like 1.5");
   }
-  if (/^[-−–]\s*[\d.,]+$/.test(numberText)) {
-    return createFailure("invalid-input", "The value can’t be negative");
-  }
-  const [, whole = "", fraction = ""] = DECIMAL.exec(numberText) ?? [];
-  if (whole === "" && fraction === "") {
-    return createFailure("invalid-input", "Enter a number of cents, like 1.5");
-  }
-  if (fraction.length > 2) {
-    return createFailure("invalid-input", "Use at most two decimal places");
-  }
-  const centsPerPoint = Number(`${whole}.${fraction}`);
-  return centsPerPoint > LIMITS.centsPerPoint
-    ? createFailure("invalid-input", `The most you can enter is ${LIMITS.centsPerPoint}¢`)
-    : createSuccess(centsPerPoint);
+  return parseDecimalInput(numberText, {
+    max: LIMITS.centsPerPoint,
+    errorCode: "invalid-input",
+    messages: {
+      malformed: "Enter a number of cents, like 1.5",
+      negative: "The value can’t be negative",
+      tooLarge: `The most you can enter is ${LIMITS.centsPerPoint}¢`,
+    },
+  });
 }

@@ -3,8 +3,13 @@ import { coversCategory, listCurrentRates } from "./earn-rates";
 import { isPerkTracked, type HeldCard, type HeldPerk } from "./held-cards";
 import { getPurchaseCategories, includesMerchant } from "./merchants";
 import { type Cents } from "./money";
-import { MONTHS_PER_PERIOD } from "./periods";
-import { getDefaultClaimAmount, getPerkPeriod, isMultiYear, type PerkPeriod } from "./perk-periods";
+import {
+  getDefaultClaimAmount,
+  getMonthCount,
+  getPerkPeriod,
+  isMultiYear,
+  type PerkPeriod,
+} from "./perk-periods";
 import { type EarnRate, type PurchaseCategory } from "./schemas/catalog";
 
 export interface Purchase {
@@ -52,10 +57,6 @@ function meetsMinimum({ terms }: HeldPerk, { amount }: Purchase): boolean {
   return amount === undefined || amount >= (terms.minimumPurchase ?? 0);
 }
 
-function getMonthCount({ perk: { terms } }: PerkPeriod): number {
-  return terms.period === "multiyear" ? (terms.periodMonths ?? 0) : MONTHS_PER_PERIOD[terms.period];
-}
-
 /** Sorts `credits` into the order in which to use them for a purchase in `category`. */
 export function sortCredits(
   credits: readonly PerkPeriod[],
@@ -67,7 +68,7 @@ export function sortCredits(
     (first, second) =>
       Number(isMultiYear(first.perk)) - Number(isMultiYear(second.perk)) ||
       compareDates(first.end, second.end) ||
-      getMonthCount(first) - getMonthCount(second) ||
+      getMonthCount(first.perk.terms) - getMonthCount(second.perk.terms) ||
       getDefaultClaimAmount(second) - getDefaultClaimAmount(first) ||
       Number(hasCategory(second)) - Number(hasCategory(first)),
   );

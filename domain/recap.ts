@@ -1,10 +1,10 @@
+import { wasOpenDuring } from "./card-closures";
 import { listMissedPeriods, listTrackedPeriods } from "./credit-lists";
 import { addMonths, type DateWindow, type LocalDate } from "./dates";
 import { listHeldCards } from "./held-cards";
 import { getCapturedMonth, listCapturedCredits, type CapturedMonth } from "./insights";
 import { getCalendarWindow } from "./periods";
 import { type PerkPeriod } from "./perk-periods";
-import { type UserCard } from "./schemas/wallet";
 import { type Wallet } from "./wallet";
 
 export interface Recap {
@@ -24,14 +24,6 @@ export interface Recap {
 /** Returns the calendar month that the recap covers on `today`. */
 export function getRecapMonth(today: LocalDate): DateWindow {
   return getCalendarWindow("monthly", addMonths(today, -1));
-}
-
-function wasOpenDuring(card: UserCard, { start, end }: DateWindow): boolean {
-  const { addedOn, closedOn = end, closedSpans = [] } = card;
-  const wasClosedThroughout = closedSpans.some(
-    (span) => span.closedOn < start && span.reopenedOn > end,
-  );
-  return addedOn <= end && closedOn >= start && !wasClosedThroughout;
 }
 
 function hadCardDuring(wallet: Wallet, window: DateWindow): boolean {

@@ -1,8 +1,7 @@
 import * as z from "zod";
 
-import { getZonedInstant } from "./cached-dates";
 import { groupBy } from "./collections";
-import { compareDates, type LocalDate } from "./dates";
+import { compareDates, getZonedInstant, type LocalDate } from "./dates";
 import { planReminders, REMINDER_HOUR, type Reminder, type ZonedInstant } from "./reminder-plan";
 import { describeReminders, type ReminderText } from "./reminder-text";
 import { idSchema } from "./schemas/primitives";

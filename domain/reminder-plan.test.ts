@@ -71,6 +71,18 @@ describe("credit reminders", () => {
     ]);
   });
 
+  it("keeps October's reminder when a claim is logged for September 30", () => {
+    const wallet = addClaims(createTestWallet({ perks: [createPerk({ amount: 1500 })] }), {
+      amount: 1500,
+      claimedOn: "2027-09-30",
+      today: "2027-10-02",
+    });
+    expect(planReminders(wallet, createInstant("2027-10-02T12:00"))[0]).toMatchObject({
+      fireOn: "2027-10-28",
+      period: { remaining: 1500 },
+    });
+  });
+
   it("includes an unused certificate", () => {
     const perks = [createPerk({ amount: 0, period: "annual", certificate: { useCount: 1 } })];
     expect(listFireDates(createTestWallet({ perks }))).toEqual(["2027-12-28"]);

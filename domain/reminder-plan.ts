@@ -1,6 +1,5 @@
 import { toZonedTime } from "date-fns-tz/toZonedTime";
 
-import { addDaysCached } from "./cached-dates";
 import {
   addDays,
   addMonths,
@@ -23,6 +22,7 @@ import { type Cents } from "./money";
 import { listPeriodWindows } from "./periods";
 import { listPerkPeriods, type PerkPeriod } from "./perk-periods";
 import { type SignupBonus } from "./schemas/wallet";
+import { getRemainingSpend } from "./signup-bonuses";
 import { type PerkKey, type Wallet } from "./wallet";
 
 /** The local hour at which every reminder fires. */
@@ -81,7 +81,7 @@ function listCreditReminders(
     .filter((period) => period.isOpen)
     .map((period) => ({
       kind: "credit",
-      fireOn: getLaterDate(addDaysCached(period.end, -offsetDays), period.start),
+      fireOn: getLaterDate(addDays(period.end, -offsetDays), period.start),
       period,
     }));
 }
@@ -90,11 +90,11 @@ function listFeeReminders(card: HeldCard, window: DateWindow): FeeReminder[] {
   if (!card.anniversaryMonth) {
     return [];
   }
-  const renewalWindow = { start: window.start, end: addDaysCached(window.end, FEE_REMINDER_DAYS) };
+  const renewalWindow = { start: window.start, end: addDays(window.end, FEE_REMINDER_DAYS) };
   return listPeriodWindows({ period: "annual", resetBasis: "anniversary" }, card, renewalWindow)
     .map((feeYear): FeeReminder => ({
       kind: "fee",
-      fireOn: addDaysCached(feeYear.start, -FEE_REMINDER_DAYS),
+      fireOn: addDays(feeYear.start, -FEE_REMINDER_DAYS),
       card,
       renewsOn: feeYear.start,
       fee: getPaidFee(card, feeYear),
@@ -104,10 +104,10 @@ function listFeeReminders(card: HeldCard, window: DateWindow): FeeReminder[] {
 
 function listBonusReminders(wallet: Wallet, card: HeldCard): BonusReminder[] {
   return wallet.signupBonuses
-    .filter((bonus) => bonus.userCardId === card.id && bonus.spentSoFar < bonus.spendTarget)
+    .filter((bonus) => bonus.userCardId === card.id && getRemainingSpend(bonus) > 0)
     .map((bonus) => ({
       kind: "bonus",
-      fireOn: addDaysCached(bonus.deadline, -BONUS_REMINDER_DAYS),
+      fireOn: addDays(bonus.deadline, -BONUS_REMINDER_DAYS),
       card,
       bonus,
     }));

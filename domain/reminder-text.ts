@@ -1,9 +1,9 @@
-import { formatMonthDay } from "./cached-dates";
-import { compareDates } from "./dates";
+import { compareDates, formatMonthDay } from "./dates";
 import { needsEnrollment } from "./held-cards";
 import { formatMoney } from "./money";
 import { sumRemaining, type PerkPeriod } from "./perk-periods";
 import { type BonusReminder, type FeeReminder, type Reminder } from "./reminder-plan";
+import { getRemainingSpend } from "./signup-bonuses";
 import { formatList, formatQuantity } from "./text";
 
 /** About what fits in the two lines of a collapsed notification. */
@@ -55,7 +55,7 @@ function describeFee({ card, renewsOn, fee }: FeeReminder): ReminderText {
 function describeBonus({ card, bonus }: BonusReminder): ReminderText {
   return {
     title: `${card.label} bonus ends ${formatMonthDay(bonus.deadline)}`,
-    body: `Spend ${formatMoney(bonus.spendTarget - bonus.spentSoFar)} more to earn it.`,
+    body: `Spend ${formatMoney(getRemainingSpend(bonus))} more to earn it.`,
   };
 }
 

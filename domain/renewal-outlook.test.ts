@@ -7,7 +7,7 @@ import {
   createTestWallet,
 } from "@/test/wallets";
 
-import { editCard } from "./actions/cards";
+import { closeCard, editCard, reopenCard } from "./actions/cards";
 import { getRenewalOutlook } from "./renewal-outlook";
 
 const getOutlook = (wallet, today) => getRenewalOutlook(summarizeFirstCard(wallet, today), today);
@@ -49,6 +49,18 @@ it("reports last fee year's result", () => {
 
 it("has no last year for a card added in this fee year", () => {
   expect(getOutlook(createTestWallet(), "2027-05-01").lastYear).toBeUndefined();
+});
+
+it("has no last year for a card that was closed throughout it", () => {
+  const closedWallet = applyAction(createTestWallet(), closeCard, {
+    userCardId: "card-1",
+    today: "2027-03-10",
+  });
+  const wallet = applyAction(closedWallet, reopenCard, {
+    userCardId: "card-1",
+    today: "2029-02-01",
+  });
+  expect(getOutlook(wallet, "2029-02-01").lastYear).toBeUndefined();
 });
 
 it("reports the full fee as due after a waived year", () => {

@@ -1,4 +1,6 @@
+import { wasOpenDuring } from "./card-closures";
 import { addDays, type LocalDate } from "./dates";
+import { getRenewalDate } from "./fee-entry";
 import { getFeeYearResult, getPaidFee, type FeeYearResult } from "./fees";
 import { isPerkTracked } from "./held-cards";
 import { type Cents } from "./money";
@@ -17,7 +19,7 @@ export interface RenewalOutlook {
   readonly hasUnusedCertificate: boolean;
   /** Whether a verdict short of Keep can still become Keep in this fee year. */
   readonly isVerdictProvisional: boolean;
-  /** Undefined unless the card was in the wallet, or has claims, in the previous fee year. */
+  /** Undefined unless the card was open in the wallet, or has claims, in the previous fee year. */
   readonly lastYear: FeeYearResult | undefined;
 }
 
@@ -29,9 +31,9 @@ export function getRenewalOutlook(summary: CardSummary, today: LocalDate): Renew
   const claimable = sumRemaining(periods);
   const canCoverFee = summary.captured + claimable >= summary.fee;
   const hasUnusedCertificate = periods.some((period) => period.remainingUseCount > 0);
-  const renewsOn = addDays(feeYear.end, 1);
+  const renewsOn = getRenewalDate(card, feeYear.start);
   const lastYear = getFeeYearResult(card, getFeeYear(card, addDays(feeYear.start, -1)));
-  const wasLastYearTracked = card.addedOn < feeYear.start || lastYear.captured > 0;
+  const wasLastYearTracked = wasOpenDuring(card, lastYear.feeYear) || lastYear.captured > 0;
   return {
     renewsOn,
     nextFee: getPaidFee(card, getFeeYear(card, renewsOn)),

@@ -1,13 +1,13 @@
 import * as z from "zod";
 
 import { groupBy } from "./collections";
-import { getEarlierDate, getLaterDate, toLocalDate } from "./dates";
+import { getEarlierDate, getLaterDate, toLocalDate, type LocalDate } from "./dates";
 import { findExceededLimit, findInconsistency, type CompleteDocument } from "./document-checks";
-import { listHeldCards, type HeldCard } from "./held-cards";
-import { getPerkPeriod } from "./perk-periods";
+import { listHeldCards, type CardPerk, type HeldCard } from "./held-cards";
+import { convertToDollars } from "./money";
+import { getPerkPeriod, getWindowFrom } from "./perk-periods";
 import { createFailure, createSuccess, type Failure, type Result } from "./result";
 import { type CatalogCard } from "./schemas/catalog";
-import { convertToDollars } from "./schemas/primitives";
 import {
   claimListSchema,
   SCHEMA_VERSION,
@@ -51,10 +51,16 @@ function hasClaimDate(claim: DocumentClaim): claim is Claim {
   return claim.claimedOn !== undefined;
 }
 
+/** `periodStart` can be from an earlier anniversary or from terms that the perk no longer has. */
+function getPeriodEnd({ card, perk }: CardPerk, periodStart: LocalDate): LocalDate {
+  const period = getPerkPeriod(card, perk, periodStart);
+  return period?.start === periodStart ? period.end : getWindowFrom(perk.terms, periodStart).end;
+}
+
 /** Dates a claim without `claimedOn` by `claimedAt`, clamped into the period of `periodStart`. */
 function inferClaimDate(claim: DocumentClaim, card: HeldCard): Claim {
   const perk = card.perks.find(({ terms }) => terms.id === claim.perkId);
-  const periodEnd = perk && getPerkPeriod(card, perk, claim.periodStart)?.end;
+  const periodEnd = perk && getPeriodEnd({ card, perk }, claim.periodStart);
   const enteredOn = toLocalDate(new Date(claim.claimedAt));
   return {
     ...claim,

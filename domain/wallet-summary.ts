@@ -42,7 +42,7 @@ export interface CardSummary extends FeeYearResult {
   readonly perks: readonly PerkSummary[];
 }
 
-export interface WalletSummary {
+interface WalletSummary {
   readonly totals: Totals;
   readonly cards: readonly CardSummary[];
 }

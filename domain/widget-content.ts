@@ -1,5 +1,4 @@
-import { countDaysLeftCached } from "./cached-dates";
-import { compareDates, getLaterDate, isInWindow, type LocalDate } from "./dates";
+import { compareDates, countDaysLeft, getLaterDate, isInWindow, type LocalDate } from "./dates";
 import { getCalendarWindow } from "./periods";
 import {
   MAX_WIDGET_CREDIT_COUNT,
@@ -39,7 +38,7 @@ function listTopCredits(groups: readonly CreditGroup[], date: LocalDate): Widget
         compareDates(first.end, second.end) || second.credit.remaining - first.credit.remaining,
     )
     .slice(0, MAX_WIDGET_CREDIT_COUNT)
-    .map(({ end, credit }) => ({ ...credit, daysLeft: countDaysLeftCached(date, end) }));
+    .map(({ end, credit }) => ({ ...credit, daysLeft: countDaysLeft(date, end) }));
 }
 
 function getCreditContent(groups: readonly CreditGroup[], date: LocalDate): WidgetContent {
@@ -70,7 +69,7 @@ export function getWidgetContent(
   if (!snapshot.hasCards) {
     return { kind: "no-cards" };
   }
-  if (countDaysLeftCached(snapshot.createdOn, date) > SNAPSHOT_LIFETIME_DAYS) {
+  if (countDaysLeft(snapshot.createdOn, date) > SNAPSHOT_LIFETIME_DAYS) {
     return { kind: "stale" };
   }
   // After a flight west, `date` can precede the first day that the snapshot covers.

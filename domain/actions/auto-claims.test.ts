@@ -116,3 +116,19 @@ it("does not run on a read-only card", () => {
   const lapsedWallet = unwrapResult(updateSettings(wallet, { entitlement: "free" }));
   expect(listClaims(launchOn(lapsedWallet, "2027-04-10"), "card-4")).toHaveLength(1);
 });
+
+it("claims the current period when switched on after its periods moved while it was off", () => {
+  const annualPerks = [createPerk({ period: "annual", resetBasis: "anniversary" })];
+  const manualWallet = applyAction(
+    enableAuto(createTestWallet({ perks: annualPerks })),
+    setTrackingMode,
+    { ...PERK_KEY, mode: "manual" },
+  );
+  const today = "2028-04-10";
+  const editedWallet = applyAction(manualWallet, editCard, {
+    userCardId: "card-1",
+    details: { anniversaryMonth: 3 },
+    today,
+  });
+  expect(listClaimDates(enableAuto(editedWallet, { today }))).toEqual(["2027-01-09", today]);
+});

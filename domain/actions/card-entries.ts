@@ -1,5 +1,5 @@
 import { applyProductTerms, type ProductTerms } from "../custom-card";
-import { isFeeChange, type FeeEntry } from "../fee-entry";
+import { isFeeChange, rescheduleFeeChanges, type FeeEntry } from "../fee-entry";
 import { createFailure, type Result } from "../result";
 import { catalogCardSchema, type CatalogCard } from "../schemas/catalog";
 import { type ActionContext, type Wallet } from "../wallet";
@@ -37,7 +37,8 @@ export function editCardEntry(
     return card;
   }
   // `fee` refers to the fee year of the new anniversary.
-  const editedCard = { ...card.value, ...details };
+  const feeChanges = rescheduleFeeChanges(card.value, details, context.today);
+  const editedCard = { ...card.value, ...details, feeChanges };
   const feeChange = isFeeChange(editedCard, fee, context.today) ? fee : undefined;
   return editCard(wallet, { userCardId, details, feeChange }, context);
 }

@@ -9,6 +9,8 @@ import {
   PERK_KEY,
 } from "@/test/wallets";
 
+import { rankCards } from "../card-ranking";
+import { planReminders } from "../reminder-plan";
 import { summarizeWallet } from "../wallet-summary";
 import { addCard, closeCard, deleteCard, editCard, reopenCard } from "./cards";
 import { setEnrolled } from "./perks";
@@ -98,6 +100,25 @@ describe("a fee change", () => {
 });
 
 describe("editCard", () => {
+  it.each([
+    { anniversaryMonth: 3, lastOldFeeDate: "2028-02-29", firstNewFeeDate: "2028-03-01" },
+    { anniversaryMonth: 5, lastOldFeeDate: "2028-04-30", firstNewFeeDate: "2028-05-01" },
+    { anniversaryMonth: 7, lastOldFeeDate: "2027-06-30", firstNewFeeDate: "2027-07-01" },
+  ])(
+    "moves a fee announced for June 2027 to the renewal on $firstNewFeeDate",
+    ({ anniversaryMonth, lastOldFeeDate, firstNewFeeDate }) => {
+      const product = createProduct({ upcomingFee: { amount: 39_500, startsOn: "2027-06-01" } });
+      const wallet = applyAction(createTestWallet({ cards: [{ product }] }), editCard, {
+        userCardId,
+        details: { anniversaryMonth },
+        today: "2027-04-10",
+      });
+      expect(
+        [lastOldFeeDate, firstNewFeeDate].map((date) => summarizeFirstCard(wallet, date).fee),
+      ).toEqual([25_000, 39_500]);
+    },
+  );
+
   it("reports no missed period under a new anniversary", () => {
     const wallet = createTestWallet({
       perks: [createPerk({ period: "annual", resetBasis: "anniversary" })],
@@ -129,6 +150,16 @@ describe("a card closed on March 10", () => {
 
   it("keeps February's claim", () => {
     expect(summarizeWallet(wallet, "2027-02-28").totals.month.claimed).toBe(10_000);
+  });
+
+  it("has no reminder", () => {
+    const instant = { now: new Date("2027-03-10T12:00"), timeZone: "America/Los_Angeles" };
+    expect(planReminders(wallet, instant)).toEqual([]);
+  });
+
+  it("is not ranked for a purchase", () => {
+    const purchase = { date: "2027-03-10", category: "dining", merchantKey: "", amount: 4000 };
+    expect(rankCards(wallet, purchase, []).rows).toEqual([]);
   });
 
   it("has nothing remaining", () => {

@@ -1,17 +1,23 @@
 import { getLaterDate } from "../dates";
-import { followListedFee } from "../fee-entry";
+import { followListedFee, rescheduleFeeChanges, type FeeEntry } from "../fee-entry";
 import { getListedFee } from "../fees";
 import { hasCardSlot, isPremium } from "../free-tier";
 import { FREE_CARD_COUNT, LIMITS } from "../limits";
 import { type Cents } from "../money";
 import { createFailure, createSuccess, mapResult, type Failure, type Result } from "../result";
-import { userCardSchema, type FeeScope, type UserCard } from "../schemas/wallet";
+import { catalogCardSchema, type CatalogCard } from "../schemas/catalog";
+import { userCardSchema, type UserCard } from "../schemas/wallet";
 import { type ActionContext, type Wallet } from "../wallet";
 import { applyAutoClaims } from "./auto-claims";
-import { checkStorable, createLimitFailure, requireCard, requireEditableCard } from "./guards";
+import {
+  checkStorable,
+  createLimitFailure,
+  requireCard,
+  requireEditableCard,
+  requirePerson,
+} from "./guards";
 import { recordTermChanges } from "./term-changes";
 import { patchUserCard, upsertPerkStates } from "./updates";
-import { catalogCardSchema, type CatalogCard } from "../schemas/catalog";
 
 /** The fields of a card that the user sets when adding it and can edit later. */
 export type CardDetails = Pick<
@@ -37,15 +43,15 @@ interface AddCardInput extends CardReference {
 
 interface EditCardInput extends CardReference {
   readonly details: Partial<CardDetails>;
-  readonly feeChange?: { readonly amount: Cents; readonly scope: FeeScope };
+  readonly feeChange?: FeeEntry;
 }
 
 export function checkOwner(wallet: Wallet, ownerId: string): Failure | undefined {
-  const owner = wallet.persons.find(({ id }) => id === ownerId);
-  if (!owner) {
-    return createFailure("not-found", "This person is no longer in your household");
+  const owner = requirePerson(wallet, ownerId);
+  if (!owner.ok) {
+    return owner;
   }
-  return owner.isPrimary || isPremium(wallet)
+  return owner.value.isPrimary || isPremium(wallet)
     ? undefined
     : createFailure("premium-required", "Household cards need Premium");
 }
@@ -103,12 +109,13 @@ export function editCard(
   if (!card.ok) {
     return card;
   }
-  const changes = feeChange
-    ? {
-        ...details,
-        feeChanges: [...(card.value.feeChanges ?? []), { ...feeChange, changedOn: today }],
-      }
-    : details;
+  const feeChanges = rescheduleFeeChanges(card.value, details, today);
+  const changes = {
+    ...details,
+    feeChanges: feeChange
+      ? [...(feeChanges ?? []), { ...feeChange, changedOn: today }]
+      : feeChanges,
+  };
   return (
     checkOwner(wallet, details.ownerId ?? card.value.ownerId) ??
     mapResult(patchUserCard(wallet, userCardId, changes), (nextWallet) =>

@@ -128,6 +128,38 @@ describe("recordClaim", () => {
   });
 });
 
+describe("a backdated claim on a $120 credit that returns after 48 months", () => {
+  const wallet = addClaims(
+    createTestWallet({
+      perks: [createPerk({ amount: 12_000, period: "multiyear", periodMonths: 48 })],
+    }),
+    { amount: 6000, claimedOn: "2027-02-10" },
+  );
+  const claim = { ...CLAIM, amount: 6000, claimedOn: "2026-01-10", today: "2031-04-01" };
+
+  it("shares the amount with the later claims of its cycle", () => {
+    expect(getActionError(wallet, recordClaim, { ...claim, amount: 6001 }).message).toBe(
+      "Only $60 left this period",
+    );
+  });
+
+  it("starts the cycle on its own date", () => {
+    const nextWallet = applyAction(wallet, recordClaim, claim);
+    expect(["2030-01-09", "2030-01-10"].map((date) => getRemaining(nextWallet, date))).toEqual([
+      0, 12_000,
+    ]);
+  });
+
+  it("is refused if it would put $180 into the next cycle", () => {
+    const twoCycleWallet = addClaims(
+      wallet,
+      { amount: 6000, claimedOn: "2030-06-01" },
+      { amount: 12_000, claimedOn: "2031-03-01" },
+    );
+    expect(getActionError(twoCycleWallet, recordClaim, claim).code).toBe("invalid-date");
+  });
+});
+
 describe("undoClaim", () => {
   const wallet = applyAction(applyAction(createTestWallet(), recordClaim, CLAIM), undoClaim, CLAIM);
 

@@ -1,8 +1,9 @@
 import { sumBy } from "../collections";
 import { formatShortDate, type LocalDate } from "../dates";
+import { type CardPerk } from "../held-cards";
 import { LIMITS } from "../limits";
 import { formatMoney, type Cents } from "../money";
-import { getPerkPeriod, type PerkPeriod } from "../perk-periods";
+import { getPerkPeriod, isMultiYear, type PerkPeriod } from "../perk-periods";
 import { createFailure, createSuccess, type Failure, type Result } from "../result";
 import { claimSchema, type Claim } from "../schemas/wallet";
 import { type ActionContext, type PerkKey, type Wallet } from "../wallet";
@@ -52,6 +53,26 @@ function checkBalance(period: PerkPeriod, amount: Cents): Failure | undefined {
     : undefined;
 }
 
+/** A backdated claim can start an earlier cycle, which regroups the claims that follow it. */
+function checkLaterCycles({ card, perk }: CardPerk, claim: Claim): Failure | undefined {
+  if (!isMultiYear(perk)) {
+    return undefined;
+  }
+  const laterClaims = perk.activeClaims.filter(({ claimedOn }) => claimedOn > claim.claimedOn);
+  const claims = [...laterClaims, claim, ...perk.activeClaims.slice(laterClaims.length)];
+  const hasOverClaim = laterClaims.some(({ claimedOn, amount }, index) => {
+    const period = getPerkPeriod(
+      card,
+      { ...perk, activeClaims: claims.slice(index + 1) },
+      claimedOn,
+    );
+    return period && checkBalance(period, amount);
+  });
+  return hasOverClaim
+    ? createFailure("invalid-date", "That date leaves too little for this credit’s later claims")
+    : undefined;
+}
+
 export function recordClaim(
   wallet: Wallet,
   input: ClaimInput,
@@ -86,6 +107,7 @@ export function recordClaim(
     checkPositiveAmount(amount) ??
     checkBalance(period, amount) ??
     checkStorable(claimSchema, claim) ??
+    checkLaterCycles(found.value, claim) ??
     appendClaims(wallet, userCardId, [claim])
   );
 }

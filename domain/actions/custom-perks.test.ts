@@ -1,24 +1,39 @@
 import { getActionError, summarizeFirstCard } from "@/test/queries";
+import { roundTripBackup } from "@/test/stored-wallets";
 import { addClaims, applyAction, createPerk, createTestWallet, PERK_KEY } from "@/test/wallets";
 
+import { createCustomProduct, DEFAULT_PRODUCT_TERMS } from "../custom-card";
 import { deleteCustomPerk, saveCustomPerk } from "./custom-perks";
 
 const userCardId = "card-1";
 const perk = createPerk({ id: "custom", amount: 2000, period: "quarterly" });
-const wallet = addClaims(
-  applyAction(createTestWallet({ cards: [{ annualFee: 6000 }] }), saveCustomPerk, {
-    userCardId,
-    perk,
-  }),
-  ...["2027-01-10", "2027-04-10", "2027-07-10"].map((claimedOn) => ({
-    perkId: "custom",
-    amount: 2000,
-    claimedOn,
-  })),
-);
 
-it("counts a custom credit's claims toward the fee", () => {
-  expect(summarizeFirstCard(wallet, "2027-10-01")).toMatchObject({ net: 0, verdict: "keep" });
+/** Returns a wallet whose `card` has the custom credit, claimed in three quarters. */
+function createClaimedWallet(card) {
+  return addClaims(
+    applyAction(createTestWallet({ cards: [card] }), saveCustomPerk, { userCardId, perk }),
+    ...["2027-01-10", "2027-04-10", "2027-07-10"].map((claimedOn) => ({
+      perkId: "custom",
+      amount: 2000,
+      claimedOn,
+    })),
+  );
+}
+
+const wallet = createClaimedWallet({});
+
+describe("a $60 custom card with three $20 claims", () => {
+  const terms = { ...DEFAULT_PRODUCT_TERMS, name: "Everyday", issuer: "Hometown Bank" };
+  const customWallet = createClaimedWallet({ product: createCustomProduct("own", terms, 6000) });
+  const expected = { captured: 6000, net: 0, verdict: "keep" };
+
+  it("covers its fee", () => {
+    expect(summarizeFirstCard(customWallet, "2027-10-01")).toMatchObject(expected);
+  });
+
+  it("has the same result after an export and import", () => {
+    expect(summarizeFirstCard(roundTripBackup(customWallet), "2027-10-01")).toMatchObject(expected);
+  });
 });
 
 it("replaces a custom credit that has the same id", () => {

@@ -2,11 +2,19 @@ import type * as z from "zod";
 
 import { findHeldCard, type CardPerk, type HeldCard } from "../held-cards";
 import { FREE_CARD_COUNT, LIMITS } from "../limits";
-import { formatCount, formatMoney, type Cents } from "../money";
+import { AMOUNT_LIMIT_MESSAGE, formatCount, type Cents } from "../money";
 import { createFailure, createSuccess, type Failure, type Result } from "../result";
+import { type Person } from "../schemas/wallet";
 import { type PerkKey, type Wallet } from "../wallet";
 
 export const READ_ONLY_MESSAGE = `This card is read-only. The free plan covers your own ${FREE_CARD_COUNT} oldest cards.`;
+
+export function requirePerson(wallet: Wallet, personId: string): Result<Person> {
+  const person = wallet.persons.find(({ id }) => id === personId);
+  return person
+    ? createSuccess(person)
+    : createFailure("not-found", "This person is no longer in your household");
+}
 
 export function requireCard(wallet: Wallet, userCardId: string): Result<HeldCard> {
   const card = findHeldCard(wallet, userCardId);
@@ -42,10 +50,7 @@ export function checkPositiveAmount(amount: Cents): Failure | undefined {
     return createFailure("invalid-amount", "Enter an amount above $0");
   }
   if (amount > LIMITS.amountCents) {
-    return createFailure(
-      "invalid-amount",
-      `The most you can enter is ${formatMoney(LIMITS.amountCents)}`,
-    );
+    return createFailure("invalid-amount", AMOUNT_LIMIT_MESSAGE);
   }
   return undefined;
 }

@@ -2,12 +2,12 @@ import { isPremium } from "../free-tier";
 import { LIMITS } from "../limits";
 import { createFailure, createSuccess, mapResult, type Failure, type Result } from "../result";
 import { nameSchema } from "../schemas/primitives";
-import { type Person, type UserCard } from "../schemas/wallet";
+import { type UserCard } from "../schemas/wallet";
 import { formatQuantity } from "../text";
 import { type ActionContext, type Wallet } from "../wallet";
 import { applyAutoClaims } from "./auto-claims";
 import { checkOwner } from "./cards";
-import { checkStorable, createLimitFailure } from "./guards";
+import { checkStorable, createLimitFailure, requirePerson } from "./guards";
 
 interface PersonReference {
   readonly personId: string;
@@ -19,13 +19,6 @@ interface NameInput {
 
 interface MoveCardsInput extends PersonReference {
   readonly newOwnerId: string;
-}
-
-function requirePerson(wallet: Wallet, personId: string): Result<Person> {
-  const person = wallet.persons.find(({ id }) => id === personId);
-  return person
-    ? createSuccess(person)
-    : createFailure("not-found", "This person is no longer in your household");
 }
 
 /** Lists the cards of `personId`, closed ones too. */

@@ -1,5 +1,5 @@
 import { indexBy } from "../collections";
-import { addDays, type LocalDate } from "../dates";
+import { addDays, type DateWindow, type LocalDate } from "../dates";
 import { listHeldCards, type CardPerk } from "../held-cards";
 import { getPeriodWindow } from "../periods";
 import { getPerkPeriod } from "../perk-periods";
@@ -20,6 +20,14 @@ function serializeValue({ perk }: CardPerk): string {
   return JSON.stringify([amount, monthAmounts, certificate?.useCount]);
 }
 
+/** Marks `period` as handled, unless automatic claims were switched off before it began. */
+function skipAutoClaim(state: PerkState, period: DateWindow): PerkState {
+  const { autoClaim, trackingMode } = state;
+  return autoClaim && (trackingMode === "auto" || autoClaim.nextOn > period.start)
+    ? { ...state, autoClaim: { ...autoClaim, nextOn: addDays(period.end, 1) } }
+    : state;
+}
+
 function getChangedState(
   previous: CardPerk | undefined,
   current: CardPerk,
@@ -31,9 +39,7 @@ function getChangedState(
   }
   if (serializeSchedule(previous, today) !== serializeSchedule(current, today)) {
     const period = getPerkPeriod(current.card, current.perk, today);
-    return state.autoClaim && period
-      ? { ...state, autoClaim: { ...state.autoClaim, nextOn: addDays(period.end, 1) } }
-      : state;
+    return period ? skipAutoClaim(state, period) : state;
   }
   return serializeValue(previous) === serializeValue(current) ? undefined : state;
 }

@@ -1,5 +1,6 @@
 import * as z from "zod";
 
+import { LIMITS } from "../limits";
 import {
   centsPerPointSchema,
   dateSchema,
@@ -42,7 +43,7 @@ export const FACE_COLORS = [
 
 export const resetBasisSchema = z.enum(["calendar", "anniversary"]);
 
-const multiplierSchema = z.number().min(0).max(100);
+const multiplierSchema = z.number().min(0).max(LIMITS.earnRate);
 const noteSchema = z.string().max(300);
 
 export const perkSchema = z

@@ -1,23 +1,20 @@
 import * as z from "zod";
 
 import { LIMITS } from "../limits";
-
-export function convertToDollars(cents: number): number {
-  return cents / 100;
-}
+import { convertToCents, convertToDollars } from "../money";
 
 /** JSON holds dollars and memory holds integer cents. */
 export const moneySchema = z.codec(
   z
     .number()
     .min(0)
-    .max(LIMITS.amountCents / 100)
+    .max(convertToDollars(LIMITS.amountCents))
     .refine(
-      (dollars) => Math.abs(dollars * 100 - Math.round(dollars * 100)) < 1e-6,
+      (dollars) => Math.abs(dollars * 100 - convertToCents(dollars)) < 1e-6,
       "Expected at most two decimal places",
     ),
   z.number(),
-  { decode: (dollars) => Math.round(dollars * 100), encode: convertToDollars },
+  { decode: convertToCents, encode: convertToDollars },
 );
 
 /** Printable ASCII without JSON escapes, short enough that a full wallet fits in a backup. */
