@@ -136,7 +136,7 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: ["benchmarks/**", "scripts/**"], rules: { "no-console": "off" } },
+  { files: ["benchmarks/**", "scripts/**", "e2e/timings.spec.ts"], rules: { "no-console": "off" } },
   {
     files: TEST_FILES,
     languageOptions: { globals: globals.jest },

@@ -33,9 +33,10 @@ export default defineConfig({
   projects: [
     { name: "journeys", testDir: "e2e/journeys" },
     { name: "screenshots", testDir: "e2e/screenshots" },
+    { name: "timings", testMatch: "e2e/timings.spec.ts", workers: 1 },
   ],
   webServer: {
-    command: `npm run dev -- --port ${port}`,
+    command: `npm run dev -- --port ${port} ${process.env.PREVIEW_FLAGS ?? ""}`,
     port,
     reuseExistingServer: !process.env.CI,
     timeout: 180_000,

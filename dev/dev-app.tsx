@@ -19,7 +19,11 @@ export function DevApp(): ReactElement | null {
   const [launch, setLaunch] = useState<{ id: string; services: Services } | null>(null);
 
   useEffect(() => {
-    void createDevServices(options).then((services) => setLaunch({ id: randomUUID(), services }));
+    void createDevServices(options).then((services) => {
+      // Launch timings start here, after the sample wallet is generated and stored.
+      performance.mark("services-ready");
+      setLaunch({ id: randomUUID(), services });
+    });
     if (Platform.OS !== "web") {
       registerDevMenu(options, setOptions);
     }
