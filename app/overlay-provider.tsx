@@ -1,6 +1,4 @@
 import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
-import { useThemeName } from "@tamagui/core";
-import { StatusBar } from "expo-status-bar";
 import { type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 
@@ -17,11 +15,9 @@ interface OverlayProviderProps {
 
 /** Draws sheets, toasts and confirmations above `children`, in that order. */
 export function OverlayProvider({ persistentToast, children }: OverlayProviderProps): ReactElement {
-  const isDark = useThemeName() === "dark";
   const isSheetOpen = useIsSheetOpen();
   return (
     <Column flex={1} overflow="hidden" backgroundColor="$background">
-      <StatusBar style={isDark ? "light" : "dark"} />
       <BottomSheetModalProvider>
         <View collapsable={false} aria-hidden={isSheetOpen} style={{ flex: 1 }}>
           {children}

@@ -4,6 +4,8 @@ export const LIGHT_COLORS = {
   background: "#F3F7FA",
   surface: "#FFFFFF",
   track: "#E6EDF3",
+  /** The selection on a track. */
+  raised: "#FFFFFF",
   text: "#0B1826",
   muted: "#566880",
   border: "#D9E3EC",
@@ -33,6 +35,7 @@ export const DARK_COLORS: Colors = {
   background: "#060A11",
   surface: "#111A28",
   track: "#1A2638",
+  raised: "#2B3C56",
   text: "#F0F5FC",
   muted: "#98A8C0",
   border: "rgba(255,255,255,0.1)",

@@ -8,5 +8,7 @@ const { android, icon, ios, plugins, ...sharedConfig } = expo;
 export default {
   ...sharedConfig,
   platforms: [...expo.platforms, "web"],
+  ios: { bundleIdentifier: ios.bundleIdentifier },
+  android: { package: android.package },
   extra: { publisher },
 };

@@ -7,6 +7,7 @@ import { showToast } from "@/shared/feedback/toast-store";
 import { confirmDiscard } from "@/shared/forms/discard-guard";
 import { unsavedSheetFlag } from "@/shared/forms/form-sheet";
 import { closeConfirmation } from "@/shared/overlays/confirmation";
+import { openDialogFlag } from "@/shared/overlays/dialog";
 
 function isTargetDeleted(wallet: Wallet, target: TapTarget): boolean {
   return (
@@ -44,7 +45,9 @@ function navigateToTarget(wallet: Wallet, target: TapTarget): void {
 
 /** Leaves every open screen and sheet for `target`, or for the Wallet if `target` was deleted. */
 export function openTapTarget(wallet: Wallet, target: TapTarget): void {
-  if (!wallet.settings.hasOnboarded) {
+  // iOS cannot present the discard question over another dialog, such as a form's date picker.
+  const isEditingInDialog = unsavedSheetFlag.isHeld() && openDialogFlag.isHeld();
+  if (!wallet.settings.hasOnboarded || isEditingInDialog) {
     return;
   }
   closeConfirmation();

@@ -10,6 +10,7 @@ import { Column, Row } from "@/shared/components/stack";
 import { Text } from "@/shared/components/text";
 import { Touchable } from "@/shared/components/touchable";
 import { TAB_BAR_HEIGHT, useTabBarOffset } from "@/shared/layout/insets";
+import { useColor } from "@/shared/theme/use-color";
 
 const BAR_MARGIN = 12;
 const BAR_PADDING = 6;
@@ -42,6 +43,18 @@ function TabDisc({ tabIndex, tabCount, children }: TabDiscProps): ReactElement {
   );
 }
 
+/** Fades the content that scrolls behind and below the bar. */
+function ContentFade({ height }: { readonly height: number }): ReactElement {
+  const background = useColor("background");
+  return (
+    <LinearGradient
+      colors={[`${background}00`, background]}
+      locations={[0, 0.55]}
+      style={[styles.fade, { height }]}
+    />
+  );
+}
+
 export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactElement {
   const bottom = useTabBarOffset();
   const tabs = state.routes.map((route, index) => {
@@ -55,56 +68,60 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
     };
   });
   return (
-    <Row
-      role="tablist"
-      position="absolute"
-      left={BAR_MARGIN}
-      right={BAR_MARGIN}
-      bottom={bottom}
-      height={TAB_BAR_HEIGHT}
-      paddingHorizontal={BAR_PADDING}
-      alignItems="stretch"
-      borderRadius="$pill"
-      borderWidth={1}
-      borderColor="$border"
-      backgroundColor="$surface"
-      boxShadow={FLOATING_SHADOW}
-    >
-      {tabs.map(({ route, title, isFocused, icon }) => (
-        <Touchable
-          key={route.key}
-          role="tab"
-          aria-label={title}
-          aria-selected={isFocused}
-          haptic="selection"
-          style={styles.tab}
-          onPress={() => {
-            navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
-            navigation.navigate(route.name, route.params);
-          }}
-        >
-          <Column opacity={isFocused ? 0 : 1}>{icon}</Column>
-          <Text
-            fontFamily="$semibold"
-            fontSize={10.5}
-            lineHeight={14}
-            letterSpacing={-0.1}
-            marginHorizontal={-8}
-            maxFontSizeMultiplier={1.1}
-            color={isFocused ? "$primary" : "$muted"}
+    <>
+      <ContentFade height={bottom + TAB_BAR_HEIGHT + 20} />
+      <Row
+        role="tablist"
+        position="absolute"
+        left={BAR_MARGIN}
+        right={BAR_MARGIN}
+        bottom={bottom}
+        height={TAB_BAR_HEIGHT}
+        paddingHorizontal={BAR_PADDING}
+        alignItems="stretch"
+        borderRadius="$pill"
+        borderWidth={1}
+        borderColor="$border"
+        backgroundColor="$surface"
+        boxShadow={FLOATING_SHADOW}
+      >
+        {tabs.map(({ route, title, isFocused, icon }) => (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-label={title}
+            aria-selected={isFocused}
+            haptic="selection"
+            style={styles.tab}
+            onPress={() => {
+              navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
+              navigation.navigate(route.name, route.params);
+            }}
           >
-            {title}
-          </Text>
-        </Touchable>
-      ))}
-      <TabDisc tabIndex={state.index} tabCount={tabs.length}>
-        {tabs[state.index]?.icon}
-      </TabDisc>
-    </Row>
+            <Column opacity={isFocused ? 0 : 1}>{icon}</Column>
+            <Text
+              fontFamily="$semibold"
+              fontSize={10.5}
+              lineHeight={14}
+              letterSpacing={-0.1}
+              marginHorizontal={-8}
+              maxFontSizeMultiplier={1.1}
+              color={isFocused ? "$primary" : "$muted"}
+            >
+              {title}
+            </Text>
+          </Touchable>
+        ))}
+        <TabDisc tabIndex={state.index} tabCount={tabs.length}>
+          {tabs[state.index]?.icon}
+        </TabDisc>
+      </Row>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  fade: { position: "absolute", left: 0, right: 0, bottom: 0, pointerEvents: "none" },
   tab: { flex: 1, alignItems: "center", gap: 2, paddingTop: 5 },
   disc: { position: "absolute", top: -11, left: 0, pointerEvents: "none" },
   discFill: {

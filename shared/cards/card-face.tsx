@@ -1,6 +1,6 @@
 import { Theme } from "@tamagui/core";
 import { LinearGradient } from "expo-linear-gradient";
-import { type ReactElement, type ReactNode } from "react";
+import { memo, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { FACE_GRADIENTS, HERO_COLORS, RADII } from "@/config/design-tokens";
@@ -37,13 +37,13 @@ export function FaceGradient({
 }
 
 /** The small face at the start of a list row. */
-export function CardThumbnail({ faceColor }: FaceProps): ReactElement {
+export const CardThumbnail = memo(function CardThumbnail({ faceColor }: FaceProps): ReactElement {
   return (
     <FaceGradient faceColor={faceColor} style={styles.thumbnail}>
       <View style={styles.thumbnailChip} />
     </FaceGradient>
   );
-}
+});
 
 interface CardFaceProps extends FaceProps {
   readonly overline: string;

@@ -1,6 +1,6 @@
 import { Theme } from "@tamagui/core";
 import { type ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/shared/components/icon";
 import { ProgressBar } from "@/shared/components/progress-bar";
@@ -20,13 +20,15 @@ export function CardIllustration(): ReactElement {
     <Theme name="hero">
       <Column aria-hidden height={196} alignItems="center" justifyContent="center">
         {FACES.map(({ faceColor, transform }) => (
-          <FaceGradient key={faceColor} faceColor={faceColor} style={[styles.face, { transform }]}>
-            <Row justifyContent="space-between" marginTop={6}>
-              <Icon name="integrated-circuit-chip" size={32} />
-              <Icon name="contactless-payment" size={26} />
-            </Row>
-            <ProgressBar value={7} max={10} height={5} color="text" />
-          </FaceGradient>
+          <View key={faceColor} style={[styles.shadow, { transform }]}>
+            <FaceGradient faceColor={faceColor} style={styles.face}>
+              <Row justifyContent="space-between" marginTop={6}>
+                <Icon name="integrated-circuit-chip" size={32} />
+                <Icon name="contactless-payment" size={26} />
+              </Row>
+              <ProgressBar value={7} max={10} height={5} color="text" />
+            </FaceGradient>
+          </View>
         ))}
       </Column>
     </Theme>
@@ -34,13 +36,7 @@ export function CardIllustration(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  face: {
-    position: "absolute",
-    width: 206,
-    height: 130,
-    padding: 16,
-    justifyContent: "space-between",
-    borderRadius: 16,
-    boxShadow: "0 8px 20px rgba(6,22,36,0.28)",
-  },
+  // On iOS a view that casts a shadow does not clip its own gradient.
+  shadow: { position: "absolute", borderRadius: 16, boxShadow: "0 8px 20px rgba(6,22,36,0.28)" },
+  face: { width: 206, height: 130, padding: 16, justifyContent: "space-between", borderRadius: 16 },
 });

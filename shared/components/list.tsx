@@ -85,7 +85,7 @@ export function ListRow({
   );
   return (
     <Row paddingHorizontal={14} columnGap={8} flexWrap="wrap" justifyContent="flex-end">
-      <Column flex={1} minWidth={isStacked ? "100%" : MIN_CONTENT_WIDTH}>
+      <Column flexGrow={1} flexShrink={1} flexBasis={isStacked ? "100%" : MIN_CONTENT_WIDTH}>
         {onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content}
       </Column>
       {trailing && (

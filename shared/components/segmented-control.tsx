@@ -37,7 +37,7 @@ export function SegmentedControl<Value>({
               borderRadius={21}
               borderWidth={1}
               borderColor={isSelected ? "$border" : "transparent"}
-              backgroundColor={isSelected ? "$surface" : "transparent"}
+              backgroundColor={isSelected ? "$raised" : "transparent"}
             >
               <Text
                 variant="control"

@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, Keyboard } from "react-native";
 import { create } from "zustand";
 
 import { type Result } from "@/domain/result";
@@ -15,6 +15,8 @@ export const useToastStore = create<{ readonly toast: Toast | null }>(() => ({ t
 
 /** Shows `toast` in place of the current one, with a haptic and a screen reader announcement. */
 export function showToast(toast: Toast): void {
+  // The keyboard would cover the toast.
+  Keyboard.dismiss();
   useToastStore.setState({ toast });
   playHaptic(toast.kind === "error" ? "error" : "success");
   AccessibilityInfo.announceForAccessibility(toast.message);

@@ -1,5 +1,6 @@
-import { FlashList } from "@shopify/flash-list";
+import { FlashList, useFlashListContext } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode } from "react";
+import { View, type ViewProps } from "react-native";
 
 import { RADII } from "@/config/design-tokens";
 import { Column } from "@/shared/components/stack";
@@ -58,6 +59,18 @@ function CellFrame({ isFirst, isLast, children }: CellFrameProps): ReactElement 
   );
 }
 
+/** Drops a layout event that arrives after its cell was removed, on which FlashList throws. */
+function CellContainer({
+  index,
+  onLayout,
+  ...props
+}: ViewProps & { readonly index: number }): ReactElement {
+  const list = useFlashListContext();
+  return (
+    <View {...props} onLayout={(event) => list?.getRef()?.getLayout(index) && onLayout?.(event)} />
+  );
+}
+
 /** A virtualised screen body whose sections look like `ListGroup`s. */
 export function GroupedList<Item, Section extends ListSection<Item>>({
   sections,
@@ -94,6 +107,7 @@ export function GroupedList<Item, Section extends ListSection<Item>>({
           </CellFrame>
         )
       }
+      CellRendererComponent={CellContainer}
       ListHeaderComponent={header}
       ListFooterComponent={
         <Column paddingHorizontal="$gutter" paddingBottom={paddingBottom}>

@@ -1,6 +1,7 @@
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
+  type BottomSheetBackgroundProps,
   type BottomSheetBackdropProps,
 } from "@gorhom/bottom-sheet";
 import {
@@ -20,9 +21,11 @@ import {
   useWindowDimensions,
   View,
 } from "react-native";
+import { Easing } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { RADII } from "@/config/design-tokens";
+import { Column } from "@/shared/components/stack";
 import { useColor } from "@/shared/theme/use-color";
 
 import { registerOpenSheet, useSheetStatus } from "./open-sheets";
@@ -33,6 +36,27 @@ const TOAST_CLEARANCE = 66;
 
 /** Past this distance a vertical drag moves the sheet and a horizontal one goes to its content. */
 const DRAG_THRESHOLD: [number, number] = [-8, 8];
+
+/** A closing sheet absorbs touches, and the default spring runs long after it is out of view. */
+const SHEET_TIMING = { duration: 260, easing: Easing.out(Easing.cubic) };
+
+/** The library's own background and handle are screen reader stops that do nothing. */
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={style} />;
+}
+
+function SheetHandle(): ReactElement {
+  return (
+    <Column
+      alignSelf="center"
+      width={40}
+      height={5}
+      marginVertical={10}
+      borderRadius="$pill"
+      backgroundColor="$border"
+    />
+  );
+}
 
 interface SheetLayerProps extends PropsWithChildren {
   readonly sheetId: string;
@@ -149,7 +173,9 @@ export function Sheet(props: SheetProps): ReactElement {
       containerComponent={renderLayer}
       backdropComponent={renderBackdrop}
       backgroundStyle={[styles.background, { backgroundColor, borderColor }]}
-      handleIndicatorStyle={{ width: 40, height: 5, backgroundColor: borderColor }}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      animationConfigs={SHEET_TIMING}
       onDismiss={() => onCloseRef.current?.()}
     >
       <SheetBody {...props} />

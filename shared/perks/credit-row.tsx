@@ -1,30 +1,42 @@
-import { type ReactElement, type ReactNode } from "react";
+import { memo, type ReactElement } from "react";
 
 import { openPerkSheet } from "@/core/navigation/perk-sheet-store";
 import { useToday } from "@/core/store/hooks";
+import { needsEnrollment } from "@/domain/held-cards";
 import { type PerkPeriod } from "@/domain/perk-periods";
 import { ListRow } from "@/shared/components/list";
 
 import { ClaimButton } from "./claim-button";
+import { EnrollmentNote } from "./enrollment-note";
 import { PerkIcon } from "./perk-icon";
 
 interface CreditRowProps {
   readonly period: PerkPeriod;
-  readonly subtitle: ReactNode;
+  readonly subtitle: string;
   readonly onClaimed?: (period: PerkPeriod) => void;
 }
 
 /** One period of a perk: the row opens its sheet and the button claims it. */
-export function CreditRow({ period, subtitle, onClaimed }: CreditRowProps): ReactElement {
+export const CreditRow = memo(function CreditRow({
+  period,
+  subtitle,
+  onClaimed,
+}: CreditRowProps): ReactElement {
   const { terms, key } = period.perk;
   const claimedOn = period.end < useToday() ? period.end : undefined;
+  const isEnrollmentDue = needsEnrollment(period.perk) && period.card.isEditable && !claimedOn;
   return (
     <ListRow
       leading={<PerkIcon terms={terms} />}
       title={terms.title}
-      subtitle={subtitle}
+      subtitle={
+        <>
+          {subtitle}
+          {isEnrollmentDue && <EnrollmentNote />}
+        </>
+      }
       trailing={<ClaimButton period={period} onClaimed={onClaimed} />}
       onPress={() => openPerkSheet({ ...key, claimedOn })}
     />
   );
-}
+});

@@ -1,4 +1,5 @@
 import { TamaguiProvider } from "@tamagui/core";
+import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect, type ReactElement, type ReactNode } from "react";
 import { Appearance, useColorScheme } from "react-native";
@@ -30,6 +31,7 @@ export function ThemeProvider({
 
   return (
     <TamaguiProvider config={tamaguiConfig} defaultTheme={isDark ? "dark" : "light"}>
+      <StatusBar style={isDark ? "light" : "dark"} />
       {children}
     </TamaguiProvider>
   );

@@ -1,14 +1,12 @@
-import { useMemo, type ReactElement, type ReactNode } from "react";
+import { useMemo, type ReactElement } from "react";
 
 import { useToday, useWallet } from "@/core/store/hooks";
 import { listCurrentPeriods, listMultiYearPeriods } from "@/domain/credit-lists";
 import { countDaysLeft, formatShortDate } from "@/domain/dates";
-import { needsEnrollment } from "@/domain/held-cards";
 import { getResetDate, sumRemaining, type PerkPeriod } from "@/domain/perk-periods";
 import { Button } from "@/shared/components/button";
 import { EmptyState } from "@/shared/components/empty-state";
 import { SectionHeader } from "@/shared/components/list";
-import { Span } from "@/shared/components/text";
 import { GroupedList } from "@/shared/layout/grouped-list";
 import { CreditRow } from "@/shared/perks/credit-row";
 import { DeadlineBadge } from "@/shared/perks/deadline-badge";
@@ -21,20 +19,6 @@ import { usePeriodSections, type PeriodSection } from "../hooks/use-period-secti
 import { describeCredit } from "../model/credit-text";
 
 const MAX_COUNTDOWN_DAY_COUNT = 31;
-
-function renderSubtitle(period: PerkPeriod): ReactNode {
-  if (!needsEnrollment(period.perk) || !period.card.isEditable) {
-    return describeCredit(period);
-  }
-  return (
-    <>
-      {period.card.label} ·{" "}
-      <Span fontFamily="$semibold" color="$warning">
-        Enroll&nbsp;first
-      </Span>
-    </>
-  );
-}
 
 function DeadlineHeader({ section }: { readonly section: PeriodSection }): ReactElement {
   const today = useToday();
@@ -96,7 +80,7 @@ export function OpenList({ perks, noResults, onViewChange }: CreditListProps): R
       sections={sections}
       getItemKey={getPeriodKey}
       renderItem={(period) => (
-        <CreditRow period={period} subtitle={renderSubtitle(period)} onClaimed={retainPeriod} />
+        <CreditRow period={period} subtitle={describeCredit(period)} onClaimed={retainPeriod} />
       )}
       renderSectionHeader={(section) => <DeadlineHeader section={section} />}
       empty={noResults ?? emptyState}

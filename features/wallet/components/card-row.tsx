@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 
 import { addDays, formatDate, formatMonthName } from "@/domain/dates";
 import { formatMoney } from "@/domain/money";
@@ -32,7 +32,11 @@ function describeStatus({ card, fee, feeYear }: CardSummary): string | undefined
     : undefined;
 }
 
-export function CardRow({ summary }: { readonly summary: CardSummary }): ReactElement {
+export const CardRow = memo(function CardRow({
+  summary,
+}: {
+  readonly summary: CardSummary;
+}): ReactElement {
   const navigation = useNavigation();
   const { card, captured, fee } = summary;
   const isCovered = fee > 0 && summary.verdict === "keep";
@@ -78,4 +82,4 @@ export function CardRow({ summary }: { readonly summary: CardSummary }): ReactEl
       </Row>
     </Touchable>
   );
-}
+});

@@ -13,7 +13,7 @@ import { Text } from "@/shared/components/text";
 
 import { ActiveBonus } from "./active-bonus";
 import { PayButton, type PayButtonProps } from "./pay-button";
-import { describeReason, formatPercent, listDetails } from "../return-labels";
+import { describeReason, formatPercent, listDetails } from "../model/return-labels";
 
 interface BestPickProps extends PayButtonProps {
   readonly highestTotalRow?: CardReturn;

@@ -5,9 +5,10 @@ import { formatBonusSpend } from "@/shared/bonuses/bonus-progress";
 import { CardThumbnail } from "@/shared/cards/card-face";
 import { Badge } from "@/shared/components/badge";
 import { Column, Row } from "@/shared/components/stack";
-import { Span, Text } from "@/shared/components/text";
+import { Text } from "@/shared/components/text";
 import { Touchable } from "@/shared/components/touchable";
 import { useWidthClass } from "@/shared/layout/width-class";
+import { EnrollmentNote } from "@/shared/perks/enrollment-note";
 
 import { ActiveBonus } from "./active-bonus";
 
@@ -36,17 +37,6 @@ function formatSpokenLabel({ earnings: { card, bonus }, ...row }: CardResultRowP
   ]
     .filter(Boolean)
     .join(", ");
-}
-
-export function EnrollmentNote(): ReactElement {
-  return (
-    <>
-      {" · "}
-      <Span fontFamily="$semibold" color="$warning">
-        Enroll&nbsp;first
-      </Span>
-    </>
-  );
 }
 
 export function CardResultRow(props: CardResultRowProps): ReactElement {

@@ -8,9 +8,10 @@ import { formatMoney } from "@/domain/money";
 import { type PerkPeriod } from "@/domain/perk-periods";
 import { ListRow } from "@/shared/components/list";
 import { Text } from "@/shared/components/text";
+import { EnrollmentNote } from "@/shared/perks/enrollment-note";
 import { PerkIcon } from "@/shared/perks/perk-icon";
 
-import { CardResultRow, EnrollmentNote } from "./card-result-row";
+import { CardResultRow } from "./card-result-row";
 import { type ResultItem } from "../hooks/use-results";
 import {
   describeEarnings,
@@ -18,7 +19,7 @@ import {
   describeReason,
   formatPercent,
   listDetails,
-} from "../return-labels";
+} from "../model/return-labels";
 
 function ApplicableCreditRow({ credit }: { readonly credit: PerkPeriod }): ReactElement {
   const { card, perk, remaining } = credit;

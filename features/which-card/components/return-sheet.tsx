@@ -10,7 +10,7 @@ import { formatPointValue, formatRate } from "@/shared/earn-rates/rate-labels";
 import { Sheet } from "@/shared/overlays/sheet";
 
 import { PayButton, type PayButtonProps } from "./pay-button";
-import { describeMerchants, formatPercent } from "../return-labels";
+import { describeMerchants, formatPercent } from "../model/return-labels";
 
 interface ValueRowProps {
   readonly title: string;

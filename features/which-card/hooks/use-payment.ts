@@ -1,5 +1,4 @@
 import { useRef, useState } from "react";
-import { Keyboard } from "react-native";
 
 import { useServices } from "@/core/services/services";
 import { useWalletStore } from "@/core/store/hooks";
@@ -11,7 +10,7 @@ import { confirmEnrollment, showClaimToast } from "@/shared/perks/use-claim";
 import { useRequirePremium } from "@/shared/premium/premium-gate";
 
 import { type PurchaseDraft } from "./use-purchase-form";
-import { formatCreditName } from "../return-labels";
+import { formatCreditName } from "../model/return-labels";
 
 interface PaymentModel {
   /** The row that was paid with, until the purchase is edited or the payment is undone. */
@@ -57,15 +56,19 @@ export function usePayment(draft: PurchaseDraft): PaymentModel {
     });
   }
 
-  function payWithCard(row: CardReturn): void {
-    // The keyboard would cover the Undo toast.
-    Keyboard.dismiss();
-    if (row.card.isReadOnly) {
-      requirePremium({ feature: "read-only" });
-    } else if (row.credit) {
+  function confirmRow(row: CardReturn): void {
+    if (row.credit) {
       confirmEnrollment(store, row.credit, () => recordRow(row));
     } else {
       recordRow(row);
+    }
+  }
+
+  function payWithCard(row: CardReturn): void {
+    if (row.card.isReadOnly) {
+      requirePremium({ feature: "read-only" }, () => confirmRow(row));
+    } else {
+      confirmRow(row);
     }
   }
 
