@@ -9,7 +9,7 @@ import {
 } from "./dates";
 import { type CardPerk, type HeldCard, type HeldPerk } from "./held-cards";
 import { type Cents } from "./money";
-import { listPeriodWindows, MONTHS_PER_PERIOD } from "./periods";
+import { getPeriodWindow, listPeriodWindows, MONTHS_PER_PERIOD } from "./periods";
 import { type CatalogPerk } from "./schemas/catalog";
 
 /** One period of one held perk, cut to the perk's start and end dates, with its balance. */
@@ -121,12 +121,15 @@ export function getPerkPeriod(
   perk: HeldPerk,
   date: LocalDate,
 ): PerkPeriod | undefined {
-  if (!isMultiYear(perk)) {
-    return listPerkPeriods(card, perk, { start: date, end: date })[0];
+  if (!isOfferedOn(perk.terms, date)) {
+    return undefined;
   }
-  return isOfferedOn(perk.terms, date)
-    ? createPerkPeriod(card, perk, getMultiYearCycle(perk, date))
-    : undefined;
+  const { period, resetBasis } = perk.terms;
+  const window =
+    period === "multiyear"
+      ? getMultiYearCycle(perk, date)
+      : getPeriodWindow({ period, resetBasis }, card, date);
+  return createPerkPeriod(card, perk, window);
 }
 
 /** Returns the one-tap amount: the lesser of the remaining amount and the per-use cap. */

@@ -7,8 +7,6 @@ import { createFailure, createSuccess, type Failure, type Result } from "../resu
 import { type Person } from "../schemas/wallet";
 import { type PerkKey, type Wallet } from "../wallet";
 
-export const READ_ONLY_MESSAGE = `This card is read-only. The free plan covers your own ${FREE_CARD_COUNT} oldest cards.`;
-
 export function requirePerson(wallet: Wallet, personId: string): Result<Person> {
   const person = wallet.persons.find(({ id }) => id === personId);
   return person
@@ -29,7 +27,10 @@ export function requireEditableCard(wallet: Wallet, userCardId: string): Result<
     return createFailure("card-closed", "This card is closed. Reopen it to make changes.");
   }
   if (card.ok && card.value.isReadOnly) {
-    return createFailure("card-read-only", READ_ONLY_MESSAGE);
+    return createFailure(
+      "card-read-only",
+      `This card is read-only. The free plan covers your own ${FREE_CARD_COUNT} oldest cards.`,
+    );
   }
   return card;
 }
