@@ -1,13 +1,16 @@
-import { type ReactElement, type ReactNode } from "react";
+import { Theme } from "@tamagui/core";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Column, Row } from "@/shared/components/stack";
 
-import { HeroScreen } from "./screen";
+import { HeroBackground } from "./hero-background";
+import { LightStatusBar } from "./screen";
 import { useWidthClass } from "./width-class";
 
 const PAGE_GUTTER = 24;
+const BODY_PADDING_BOTTOM = 12;
 
 interface HeroPageProps {
   readonly header: ReactNode;
@@ -18,30 +21,44 @@ interface HeroPageProps {
 
 /** A teal screen with a header row, a scrolling body and its actions at the bottom. */
 export function HeroPage({ header, actions, children }: HeroPageProps): ReactElement {
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const isFooterFixed = useWidthClass() !== "stacked";
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const hasDivider = isFooterFixed && contentHeight - BODY_PADDING_BOTTOM > viewportHeight;
   const footer = (
     <Column
       gap={4}
       paddingHorizontal={PAGE_GUTTER}
       paddingTop={10}
       paddingBottom={Math.max(bottom, 6)}
+      borderTopWidth={1}
+      borderColor={hasDivider ? "$border" : "transparent"}
     >
       {actions}
     </Column>
   );
   return (
-    <HeroScreen>
-      <Row minHeight={64} paddingHorizontal={PAGE_GUTTER} justifyContent="space-between">
-        {header}
-      </Row>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={{ flexGrow: 1 }}>
-        <Column flexGrow={1} paddingHorizontal={PAGE_GUTTER} paddingBottom={12}>
-          {children}
-        </Column>
-        {!isFooterFixed && footer}
-      </ScrollView>
-      {isFooterFixed && footer}
-    </HeroScreen>
+    <Theme name="hero">
+      <Column flex={1} paddingTop={top}>
+        <LightStatusBar />
+        <HeroBackground />
+        <Row minHeight={64} paddingHorizontal={PAGE_GUTTER} justifyContent="space-between">
+          {header}
+        </Row>
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={{ flexGrow: 1 }}
+          onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
+        >
+          <Column flexGrow={1} paddingHorizontal={PAGE_GUTTER} paddingBottom={BODY_PADDING_BOTTOM}>
+            {children}
+          </Column>
+          {!isFooterFixed && footer}
+        </ScrollView>
+        {isFooterFixed && footer}
+      </Column>
+    </Theme>
   );
 }

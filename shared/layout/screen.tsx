@@ -1,5 +1,4 @@
 import { useIsFocused } from "@react-navigation/native";
-import { Theme } from "@tamagui/core";
 import { StatusBar } from "expo-status-bar";
 import { type ReactElement, type ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, type ScrollViewProps } from "react-native";
@@ -8,7 +7,6 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GUTTER } from "@/config/design-tokens";
 import { Column } from "@/shared/components/stack";
 
-import { HeroBackground } from "./hero-background";
 import { useScrollPaddingBottom } from "./insets";
 
 interface ContainerProps {
@@ -30,20 +28,6 @@ export function Screen({ children }: ContainerProps): ReactElement {
 /** Turns the status bar light for as long as the enclosing route is focused. */
 export function LightStatusBar(): ReactElement | null {
   return useIsFocused() ? <StatusBar style="light" /> : null;
-}
-
-/** The frame of a screen that is teal all over. */
-export function HeroScreen({ children }: ContainerProps): ReactElement {
-  const { top } = useSafeAreaInsets();
-  return (
-    <Theme name="hero">
-      <Column flex={1} paddingTop={top}>
-        <LightStatusBar />
-        <HeroBackground />
-        {children}
-      </Column>
-    </Theme>
-  );
 }
 
 /** A screen's scrolling body, with the gutter and a 12-point gap between children. */
