@@ -35,13 +35,13 @@ export function CheckoutActions(): ReactElement {
           />
         )}
         <Button
-          label={price.status === "loaded" ? `Buy Premium · ${price.text}` : "Buy Premium"}
+          label={price.status === "loaded" ? `Buy Premium · ${price.text}/year` : "Buy Premium"}
           isLoading={isBusy}
           onPress={() => sendRequest("purchase")}
         />
       </Column>
       <TextButton
-        label={activeRequest === "restore" ? "Restoring…" : "Restore purchase"}
+        label={activeRequest === "restore" ? "Restoring…" : "Restore purchases"}
         color="text"
         isDisabled={isBusy}
         onPress={() => sendRequest("restore")}

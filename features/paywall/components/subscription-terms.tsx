@@ -37,7 +37,7 @@ export function SubscriptionTerms({ price }: { readonly price: Price }): ReactEl
         {describePrice(price)}
       </Text>
       <Text variant="footnote" textAlign="center">
-        Renews yearly until you cancel in your store account.
+        Renews yearly until you cancel in the store.
       </Text>
       <Row columnGap={12} marginTop={-8} justifyContent="center" flexWrap="wrap">
         <LegalLink label="Terms" url={termsUrl} />

@@ -15,7 +15,7 @@ import {
 import { createTestWallet } from "@/test/wallets";
 
 const BUY_BUTTON = /^Buy Premium/;
-const PRICED_BUY_BUTTON = "Buy Premium · $19.99";
+const PRICED_BUY_BUTTON = "Buy Premium · $19.99/year";
 
 const getButton = (name) => screen.getByRole("button", { name });
 const queryResumedSheet = () => screen.queryByText("Add to household");
@@ -104,7 +104,7 @@ describe("buying", () => {
     await pressButton(BUY_BUTTON);
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
     expect(getButton(BUY_BUTTON)).toBeEnabled();
-    expect(getButton("Restore purchase")).toBeEnabled();
+    expect(getButton("Restore purchases")).toBeEnabled();
     expect(await readEntitlement(services)).toBe("free");
   });
 
@@ -133,6 +133,7 @@ describe("a slow purchase", () => {
       fireEvent.press(button);
       fireEvent.press(button);
     });
+    await advanceTime();
     expect(purchase).toHaveBeenCalledTimes(1);
   });
 
@@ -152,13 +153,13 @@ describe("restoring", () => {
   it("resumes the interrupted action when the store has a subscription", async () => {
     const { entitlements } = await renderPaywall();
     entitlements.setHasEarlierPurchase(true);
-    await pressButton("Restore purchase");
+    await pressButton("Restore purchases");
     expect(queryResumedSheet()).toBeOnTheScreen();
   });
 
   it("says when the store has none", async () => {
     await renderPaywall();
-    await pressButton("Restore purchase");
+    await pressButton("Restore purchases");
     expect(screen.getByText(/^No active subscription/)).toBeOnTheScreen();
   });
 });

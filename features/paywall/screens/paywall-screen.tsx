@@ -4,16 +4,15 @@ import { type StackScreenProps } from "@/core/navigation/routes";
 import { useToday } from "@/core/store/hooks";
 import { LIMITS } from "@/domain/limits";
 import { IconButton } from "@/shared/components/button";
-import { Icon } from "@/shared/components/icon";
 import { IconList, type IconListItem } from "@/shared/components/icon-list";
-import { Row } from "@/shared/components/stack";
 import { Span, Text } from "@/shared/components/text";
 import { HeroPage } from "@/shared/layout/hero-page";
 import { useWidthClass } from "@/shared/layout/width-class";
+import { PremiumBadge } from "@/shared/premium/premium-badge";
 
 import { CheckoutActions } from "../components/checkout-actions";
 import { useResumeOnPremium } from "../hooks/use-resume-on-premium";
-import { describeReason } from "../reason-text";
+import { describeReason } from "../model/reason-text";
 
 const BENEFITS: readonly IconListItem[] = [
   {
@@ -33,23 +32,6 @@ const BENEFITS: readonly IconListItem[] = [
     description: "A partner’s cards beside your own.",
   },
 ];
-
-function PremiumBadge(): ReactElement {
-  return (
-    <Row
-      gap={4}
-      paddingHorizontal={10}
-      paddingVertical={4}
-      borderRadius="$pill"
-      backgroundColor="$primary"
-    >
-      <Icon name="star-four-points" size={13} color="onPrimary" />
-      <Text variant="overline" color="$onPrimary">
-        Premium
-      </Text>
-    </Row>
-  );
-}
 
 export function PaywallScreen({ navigation, route }: StackScreenProps<"Paywall">): ReactElement {
   const today = useToday();
