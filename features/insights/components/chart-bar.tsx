@@ -13,7 +13,7 @@ import { BAR_TIMING } from "@/shared/components/progress-bar";
 import { Column } from "@/shared/components/stack";
 import { useColor } from "@/shared/theme/use-color";
 
-import { PLOT_HEIGHT, type BarShape } from "../chart-geometry";
+import { PLOT_HEIGHT, type BarShape } from "../model/chart-geometry";
 
 const AnimatedRect = Animated.createAnimatedComponent(Rect);
 

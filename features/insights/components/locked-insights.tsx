@@ -11,12 +11,13 @@ import { Column, Row } from "@/shared/components/stack";
 import { Text } from "@/shared/components/text";
 import { HeroBackground } from "@/shared/layout/hero-background";
 import { ScreenScroll } from "@/shared/layout/screen";
+import { PremiumBadge } from "@/shared/premium/premium-badge";
 import { useRequirePremium } from "@/shared/premium/premium-gate";
 
-import { getBarShape } from "../chart-geometry";
 import { ChartBar } from "./chart-bar";
 import { InsightPanel } from "./insight-panel";
 import { MetricRow, MetricTile } from "./metric-tile";
+import { getBarShape } from "../model/chart-geometry";
 
 const EXAMPLE_BAR_PERCENTS = [34, 52, 78, 46, 66, 100];
 const PREVIEW_CARD_COUNT = 3;
@@ -29,7 +30,7 @@ function UnlockOffer(): ReactElement {
         <HeroBackground />
         <Column gap={6} padding={18}>
           <Row marginBottom={4}>
-            <Badge tone="success" icon="star-four-points" label="Premium" />
+            <PremiumBadge />
           </Row>
           <Text role="heading" variant="title">
             See which cards earn&nbsp;their&nbsp;fee

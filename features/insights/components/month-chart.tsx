@@ -8,10 +8,9 @@ import { formatMoney } from "@/domain/money";
 import { Row } from "@/shared/components/stack";
 import { Text } from "@/shared/components/text";
 import { Touchable } from "@/shared/components/touchable";
-import { useWidthClass } from "@/shared/layout/width-class";
 
-import { formatBarLabel, getBarShape } from "../chart-geometry";
 import { ChartBar } from "./chart-bar";
+import { formatBarLabel, getBarShape } from "../model/chart-geometry";
 
 function getBarColor(month: CapturedMonth, isHighlighted: boolean): ColorName {
   if (isHighlighted) {
@@ -29,7 +28,6 @@ interface MonthChartProps {
 
 export function MonthChart({ months, selectedMonth, onSelect }: MonthChartProps): ReactElement {
   const today = useToday();
-  const isRegularWidth = useWidthClass() === "regular";
   const maxCaptured = Math.max(...months.map(({ captured }) => captured));
   return (
     <Row marginHorizontal={-8} marginTop={-6}>
@@ -50,7 +48,7 @@ export function MonthChart({ months, selectedMonth, onSelect }: MonthChartProps)
             >
               <Text
                 variant="moneySmall"
-                fontSize={isRegularWidth ? 11.5 : 10}
+                fontSize={11.5}
                 maxFontSizeMultiplier={1.15}
                 color={month.captured > 0 ? "$text" : "$muted"}
               >

@@ -12,7 +12,7 @@ import { Span, Text } from "@/shared/components/text";
 import { Touchable } from "@/shared/components/touchable";
 import { useWidthClass } from "@/shared/layout/width-class";
 
-import { listOutlookLines } from "../verdict-text";
+import { listOutlookLines } from "../model/verdict-text";
 
 /** The thumbnail's width plus the gap after it. */
 const TITLE_OFFSET = 64;

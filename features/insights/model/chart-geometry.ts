@@ -7,8 +7,8 @@ const ZERO_BAR_HEIGHT = 3;
 const MIN_BAR_HEIGHT = 6;
 const MAX_CORNER_RADIUS = 8;
 
-/** The longest label that fits above a bar on a 320-point screen. */
-const MAX_LABEL_LENGTH = "$999.99".length;
+/** Keeps a label to six characters, the most that fit above a bar on a 320-point screen. */
+const MAX_UNABBREVIATED_DOLLARS = 9_999;
 
 export interface BarShape {
   readonly height: number;
@@ -22,12 +22,15 @@ export function getBarShape(value: number, maxValue: number): BarShape {
   return { height, cornerRadius: Math.min(MAX_CORNER_RADIUS, height / 2) };
 }
 
-/** Formats `cents` exactly if that fits above a bar, otherwise to three digits: `$1.04k`. */
+/** Rounds `cents` to whole dollars or, for a large amount, to three digits: `$432`, `$20.5k`. */
 export function formatBarLabel(cents: Cents): string {
-  const exactLabel = formatMoney(cents);
-  if (exactLabel.length <= MAX_LABEL_LENGTH) {
-    return exactLabel;
+  if (cents > 0 && cents < 100) {
+    return "<$1";
   }
-  const dollars = Number((cents / 100).toPrecision(3));
-  return dollars < 1_000_000 ? `$${dollars / 1_000}k` : `$${dollars / 1_000_000}M`;
+  const dollars = Math.round(cents / 100);
+  if (dollars <= MAX_UNABBREVIATED_DOLLARS) {
+    return formatMoney(dollars * 100);
+  }
+  const rounded = Number(dollars.toPrecision(3));
+  return rounded < 1_000_000 ? `$${rounded / 1_000}k` : `$${rounded / 1_000_000}M`;
 }
