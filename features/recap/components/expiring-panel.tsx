@@ -1,16 +1,16 @@
 import { type ReactElement } from "react";
 import { View } from "react-native";
 
-import { formatCount, formatMoney } from "@/domain/money";
+import { formatMoney } from "@/domain/money";
 import { type PerkPeriod } from "@/domain/perk-periods";
 import { formatQuantity } from "@/domain/text";
-import { Column, Row } from "@/shared/components/stack";
+import { Column } from "@/shared/components/stack";
 import { Text } from "@/shared/components/text";
 import { getPeriodKey } from "@/shared/perks/perk-labels";
 
-import { EmptyPanel, RecapPanel } from "./recap-panel";
+import { EmptyPanel, RecapPanel, RecapRow } from "./recap-panel";
 
-const ROW_COUNT = 3;
+const MAX_ROW_COUNT = 3;
 
 function ExpiringRow({ period }: { readonly period: PerkPeriod }): ReactElement {
   const { card, perk, remaining, remainingUseCount } = period;
@@ -23,15 +23,9 @@ function ExpiringRow({ period }: { readonly period: PerkPeriod }): ReactElement 
       role="summary"
       aria-label={`${perk.terms.title}, ${card.label}, ${value} left`}
     >
-      <Row gap={12} alignItems="flex-start">
-        <Row flex={1} columnGap={8} flexWrap="wrap" alignItems="baseline">
-          <Text flexShrink={1}>{perk.terms.title}</Text>
-          <Text variant="footnote" flexShrink={1}>
-            {card.label}
-          </Text>
-        </Row>
+      <RecapRow title={perk.terms.title} subtitle={card.label}>
         <Text variant="money">{value}</Text>
-      </Row>
+      </RecapRow>
     </View>
   );
 }
@@ -51,14 +45,18 @@ export function ExpiringPanel({ monthName, periods }: ExpiringPanelProps): React
       />
     );
   }
-  const hiddenCount = periods.length - ROW_COUNT;
+  const countText = formatQuantity(periods.length, "credit");
   return (
-    <RecapPanel title={`Expires in ${monthName}`} periods={periods} totalColor="text">
-      <Column gap={7} paddingTop={4} paddingBottom={14}>
-        {periods.slice(0, ROW_COUNT).map((period) => (
+    <RecapPanel
+      title={`Expires in ${monthName}`}
+      caption={periods.length > MAX_ROW_COUNT ? `Top ${MAX_ROW_COUNT} of ${countText}` : countText}
+      periods={periods}
+      totalColor="text"
+    >
+      <Column paddingBottom={10}>
+        {periods.slice(0, MAX_ROW_COUNT).map((period) => (
           <ExpiringRow key={getPeriodKey(period)} period={period} />
         ))}
-        {hiddenCount > 0 && <Text variant="caption">and {formatCount(hiddenCount)} more</Text>}
       </Column>
     </RecapPanel>
   );

@@ -4,12 +4,10 @@ import { formatMoney } from "@/domain/money";
 import { getDefaultClaimAmount, type PerkPeriod } from "@/domain/perk-periods";
 import { TextButton } from "@/shared/components/button";
 import { Column, Row } from "@/shared/components/stack";
-import { Text } from "@/shared/components/text";
-import { useWidthClass } from "@/shared/layout/width-class";
 import { ClaimButton } from "@/shared/perks/claim-button";
 import { getPeriodKey } from "@/shared/perks/perk-labels";
 
-import { EmptyPanel, RecapPanel } from "./recap-panel";
+import { EmptyPanel, RecapPanel, RecapRow } from "./recap-panel";
 import { useMissedRows } from "../hooks/use-missed-rows";
 
 /** Adds the missed amount where the button does not show it: a read-only card or a per-use cap. */
@@ -20,17 +18,12 @@ function formatSubtitle(period: PerkPeriod): string {
 }
 
 function MissedRow({ period }: { readonly period: PerkPeriod }): ReactElement {
-  const isStacked = useWidthClass() === "stacked";
   return (
-    <Row columnGap={10} paddingVertical={4} flexWrap="wrap">
-      <Column flex={1} minWidth={isStacked ? "100%" : "50%"}>
-        <Text>{period.perk.terms.title}</Text>
-        <Text variant="footnote">{formatSubtitle(period)}</Text>
-      </Column>
+    <RecapRow title={period.perk.terms.title} subtitle={formatSubtitle(period)}>
       <Column minHeight="$target" justifyContent="center">
         <ClaimButton period={period} />
       </Column>
-    </Row>
+    </RecapRow>
   );
 }
 
@@ -53,10 +46,12 @@ export function MissedPanel({ monthName, periods, onSeeAll }: MissedPanelProps):
   }
   const isAllLogged = periods.length === 0;
   return (
-    <RecapPanel title="Missed" periods={periods} totalColor={isAllLogged ? "success" : "warning"}>
-      <Text variant="caption" marginBottom={4}>
-        {isAllLogged ? `All logged for ${monthName}.` : "Used one of these? Log it."}
-      </Text>
+    <RecapPanel
+      title="Missed"
+      caption={isAllLogged ? "All logged" : "Used one? Log it."}
+      periods={periods}
+      totalColor={isAllLogged ? "success" : "warning"}
+    >
       {rows.map((period) => (
         <MissedRow key={getPeriodKey(period)} period={period} />
       ))}

@@ -150,6 +150,16 @@ describe("the recap stays closed", () => {
     expect(isRecapOpen()).toBe(false);
   });
 
+  it("under a dialog", async () => {
+    const services = await renderApp({ wallet });
+    await pressButton(/^Test Card/);
+    await pressButton("Card options");
+    await pressButton("Delete card");
+    await foregroundOn(services, "2027-05-01");
+    await pressButton("Cancel");
+    expect(isRecapOpen()).toBe(false);
+  });
+
   it("when the app returns to the background at once", async () => {
     const services = await renderApp({ wallet });
     services.clock.setDate("2027-05-01");
@@ -191,14 +201,4 @@ describe("a notification tap after the recap was read", () => {
     await foregroundOn(services, "2027-04-21");
     expect(isRecapOpen()).toBe(false);
   });
-});
-
-it("does not open under a dialog", async () => {
-  const services = await renderApp({ wallet });
-  await pressButton(/^Test Card/);
-  await pressButton("Card options");
-  await pressButton("Delete card");
-  await foregroundOn(services, "2027-05-01");
-  await pressButton("Cancel");
-  expect(isRecapOpen()).toBe(false);
 });
