@@ -21,6 +21,13 @@ captureState("backup-confirmation", { scenario: "lapsed", isDense: true }, async
   await pickBackupFile(page, await exportBackup(page));
   await page.getByText("Restore this backup?").waitFor();
 });
+captureState("backup-progress", { scenario: "free" }, async (page) => {
+  await pressControl(page, "tab", "Settings");
+  await page.evaluate(() => {
+    Blob.prototype.text = () => new Promise(() => undefined);
+  });
+  await pickBackupFile(page, "{}");
+});
 captureState("backup-damaged", { scenario: "free" }, async (page) => {
   await pickBackupFile(page, (await exportBackup(page)).slice(0, -100));
   await page.getByText("Can’t restore this file").waitFor();

@@ -10,6 +10,7 @@ export function createBackupRequest(store: WalletStore, clock: Clock): ExportReq
   const { wallet, today, dispatch } = store.getState();
   const settings = { ...wallet.settings, lastBackupOn: today };
   return {
+    kind: "backup",
     title: "Save a backup",
     createFile: () => ({
       name: `earnback-backup-${today}.json`,

@@ -6,9 +6,9 @@ import { formatDate } from "@/domain/dates";
 import { createFailure, type Result } from "@/domain/result";
 import { type Wallet } from "@/domain/wallet";
 import { requestConfirmation } from "@/shared/overlays/confirmation";
+import { type TaskRunner } from "@/shared/tasks/use-exclusive-task";
 
 import { showFailureDialog } from "./failure-dialog";
-import { type TaskRunner } from "./use-exclusive-task";
 
 export interface RestoreEffects {
   /** Paragraphs for the confirmation, shown after the backup's contents. */
@@ -18,7 +18,7 @@ export interface RestoreEffects {
 
 interface RestoreOptions {
   readonly backupFiles: BackupFiles;
-  readonly runTask: TaskRunner;
+  readonly runTask: TaskRunner<"restore">;
   readonly describeEffects: (backup: Wallet) => RestoreEffects;
   /** Rejects unless `backup` has replaced the stored wallet. */
   readonly storeBackup: (backup: Wallet) => Promise<void>;
@@ -39,7 +39,7 @@ async function pickBackup(backupFiles: BackupFiles): Promise<Result<Wallet> | nu
 }
 
 function finishRestore(backup: Wallet, options: RestoreOptions): void {
-  options.runTask(() =>
+  options.runTask("restore", () =>
     options.storeBackup(backup).then(options.onRestored, (error: unknown) => {
       console.warn("Failed to store the backup", error);
       const cause =
@@ -71,7 +71,7 @@ function confirmRestore(backup: Wallet, options: RestoreOptions): void {
 
 /** Picks a file, validates it, asks for confirmation and stores it. */
 export function startRestore(options: RestoreOptions): void {
-  options.runTask(async () => {
+  options.runTask("restore", async () => {
     const result = await pickBackup(options.backupFiles).catch((error: unknown) => {
       console.warn("Failed to read the picked file", error);
       return createFailure(

@@ -3,12 +3,15 @@ import { useState, type ReactElement } from "react";
 import { type OutgoingFile } from "@/core/services/backup-files";
 import { useServices } from "@/core/services/services";
 import { showToast } from "@/shared/feedback/toast-store";
+import { useExclusiveTask } from "@/shared/tasks/use-exclusive-task";
 
 import { DestinationDialog, type Destination } from "./destination-dialog";
 import { showFailureDialog } from "./failure-dialog";
-import { useExclusiveTask } from "./use-exclusive-task";
+
+type ExportKind = "backup" | "claims" | "raw-data";
 
 export interface ExportRequest {
+  readonly kind: ExportKind;
   readonly title: string;
   readonly createFile: () => OutgoingFile | Promise<OutgoingFile>;
   /** Also called after a cancelled share sheet, which the system does not report. */
@@ -16,6 +19,8 @@ export interface ExportRequest {
 }
 
 interface FileExport {
+  /** The export whose file is being created or sent. */
+  readonly activeExport: ExportKind | undefined;
   readonly exportFile: (request: ExportRequest) => void;
   /** The caller renders this. It is null unless the user is choosing a destination. */
   readonly destinationDialog: ReactElement | null;
@@ -23,12 +28,12 @@ interface FileExport {
 
 export function useFileExport(): FileExport {
   const { backupFiles } = useServices();
-  const runTask = useExclusiveTask();
+  const { activeTask, runTask } = useExclusiveTask<ExportKind>();
   const [pendingRequest, setPendingRequest] = useState<ExportRequest | null>(null);
 
   function sendFile(request: ExportRequest, destination: Destination): void {
     setPendingRequest(null);
-    runTask(async () => {
+    runTask(request.kind, async () => {
       try {
         const file = await request.createFile();
         if (destination === "share-sheet") {
@@ -64,5 +69,5 @@ export function useFileExport(): FileExport {
       onClose={() => setPendingRequest(null)}
     />
   );
-  return { exportFile, destinationDialog };
+  return { activeExport: activeTask, exportFile, destinationDialog };
 }

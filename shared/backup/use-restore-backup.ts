@@ -6,13 +6,15 @@ import { getReadOnlyCardIds } from "@/domain/free-tier";
 import { formatQuantity } from "@/domain/text";
 import { type Wallet } from "@/domain/wallet";
 import { showToast } from "@/shared/feedback/toast-store";
+import { useExclusiveTask } from "@/shared/tasks/use-exclusive-task";
 
 import { startRestore, type RestoreEffects } from "./restore-flow";
-import { useExclusiveTask } from "./use-exclusive-task";
 
-interface RestoreBackupOptions {
-  /** Called once the backup is stored and shown. */
-  readonly onRestored?: () => void;
+interface BackupRestore {
+  /** Replaces the wallet with a backup that the user picks and confirms. */
+  readonly restoreBackup: () => void;
+  /** True while the file is picked, validated or stored. */
+  readonly isRestoring: boolean;
 }
 
 function describeEffects(backup: Wallet, wallet: Wallet): RestoreEffects {
@@ -30,12 +32,13 @@ function describeEffects(backup: Wallet, wallet: Wallet): RestoreEffects {
   return { notes, isDestructive };
 }
 
-/** Returns the handler that replaces the wallet with a backup that the user picks and confirms. */
-export function useRestoreBackup({ onRestored }: RestoreBackupOptions = {}): () => void {
+/** Calls `onRestored` once the backup is stored and shown. */
+export function useRestoreBackup(onRestored?: () => void): BackupRestore {
   const { backupFiles } = useServices();
   const store = useWalletStore();
-  const runTask = useExclusiveTask();
-  return () =>
+  const { activeTask, runTask } = useExclusiveTask<"restore">();
+
+  function restoreBackup(): void {
     startRestore({
       backupFiles,
       runTask,
@@ -46,4 +49,7 @@ export function useRestoreBackup({ onRestored }: RestoreBackupOptions = {}): () 
         onRestored?.();
       },
     });
+  }
+
+  return { restoreBackup, isRestoring: activeTask === "restore" };
 }

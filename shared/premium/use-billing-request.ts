@@ -1,7 +1,6 @@
-import { useRef, useState } from "react";
-
 import { type RestoreOutcome } from "@/core/services/entitlements";
 import { useServices } from "@/core/services/services";
+import { useExclusiveTask } from "@/shared/tasks/use-exclusive-task";
 
 type BillingRequest = "purchase" | "restore";
 
@@ -18,7 +17,7 @@ export const BILLING_MESSAGES: Record<BillingOutcome, string> = {
 
 export interface BillingRequestState {
   readonly activeRequest: BillingRequest | undefined;
-  readonly sendRequest: (request: BillingRequest) => Promise<void>;
+  readonly sendRequest: (request: BillingRequest) => void;
 }
 
 /**
@@ -29,21 +28,11 @@ export function useBillingRequest(
   onOutcome: (outcome: BillingOutcome) => void,
 ): BillingRequestState {
   const { entitlements } = useServices();
-  const [activeRequest, setActiveRequest] = useState<BillingRequest>();
-  // A second tap can arrive before the render that disables the button.
-  const isActiveRef = useRef(false);
+  const { activeTask, runTask } = useExclusiveTask<BillingRequest>();
 
-  async function sendRequest(request: BillingRequest): Promise<void> {
-    if (isActiveRef.current) {
-      return;
-    }
-    isActiveRef.current = true;
-    setActiveRequest(request);
-    const outcome = await entitlements[request]().catch((): BillingOutcome => "unreachable");
-    isActiveRef.current = false;
-    setActiveRequest(undefined);
-    onOutcome(outcome);
+  function sendRequest(request: BillingRequest): void {
+    runTask(request, () => entitlements[request]().then(onOutcome, () => onOutcome("unreachable")));
   }
 
-  return { activeRequest, sendRequest };
+  return { activeRequest: activeTask, sendRequest };
 }

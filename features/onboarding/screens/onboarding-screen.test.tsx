@@ -69,6 +69,13 @@ describe("restoring a backup on the first launch", () => {
     expect(requestPermission).toHaveBeenCalledTimes(1);
   });
 
+  it("disables Get started while it reads the file", async () => {
+    const { backupFiles } = await renderApp();
+    backupFiles.selectFile("", { readText: () => new Promise(() => undefined) });
+    await pressButton("Restore from a backup");
+    expect(screen.getByRole("button", { name: "Get started" })).toBeDisabled();
+  });
+
   it("stays in Onboarding when the picker is cancelled", async () => {
     await renderApp();
     await pressButton("Restore from a backup");

@@ -35,16 +35,21 @@ const BENEFITS: readonly IconListItem[] = [
 
 export function OnboardingScreen(): ReactElement {
   const { isFinishing, finishOnboarding } = useOnboarding();
-  const restoreBackup = useRestoreBackup({ onRestored: finishOnboarding });
+  const { restoreBackup, isRestoring } = useRestoreBackup(finishOnboarding);
   const { height, fontScale } = useWindowDimensions();
   return (
     <HeroPage
       header={<Logo />}
       actions={
         <>
-          <Button label="Get started" isLoading={isFinishing} onPress={finishOnboarding} />
+          <Button
+            label="Get started"
+            isLoading={isFinishing}
+            isDisabled={isRestoring}
+            onPress={finishOnboarding}
+          />
           <TextButton
-            label="Restore from a backup"
+            label={isRestoring ? "Loading your backup…" : "Restore from a backup"}
             color="text"
             isDisabled={isFinishing}
             onPress={restoreBackup}

@@ -5,9 +5,9 @@ import { createActionContext } from "@/core/store/action-context";
 import { type Wallet } from "@/domain/wallet";
 import { showFailureDialog } from "@/shared/backup/failure-dialog";
 import { startRestore } from "@/shared/backup/restore-flow";
-import { useExclusiveTask } from "@/shared/backup/use-exclusive-task";
 import { useFileExport } from "@/shared/backup/use-file-export";
 import { requestConfirmation } from "@/shared/overlays/confirmation";
+import { useExclusiveTask } from "@/shared/tasks/use-exclusive-task";
 
 export interface RecoveryActions {
   /** Loads the stored wallet again and resolves with whether it opened. */
@@ -17,10 +17,12 @@ export interface RecoveryActions {
   readonly readRawData: () => Promise<Record<string, string | null>>;
 }
 
-type RetryStatus = "idle" | "loading" | "failed";
+type RecoveryTask = "retry" | "restore" | "reset";
 
 interface RecoveryScreenModel {
-  readonly retryStatus: RetryStatus;
+  readonly activeTask: RecoveryTask | undefined;
+  readonly isExporting: boolean;
+  readonly hasRetryFailed: boolean;
   readonly destinationDialog: ReactElement | null;
   readonly retryLoad: () => void;
   readonly exportRawData: () => void;
@@ -34,20 +36,22 @@ export function useRecoveryScreen({
   readRawData,
 }: RecoveryActions): RecoveryScreenModel {
   const services = useServices();
-  const { exportFile, destinationDialog } = useFileExport();
-  const [retryStatus, setRetryStatus] = useState<RetryStatus>("idle");
+  const { activeExport, exportFile, destinationDialog } = useFileExport();
+  const [hasRetryFailed, setHasRetryFailed] = useState(false);
   // One runner for every load and overwrite, because they must not overlap.
-  const runTask = useExclusiveTask();
+  const { activeTask, runTask } = useExclusiveTask<RecoveryTask>();
 
   function retryLoad(): void {
-    runTask(async () => {
-      setRetryStatus("loading");
-      setRetryStatus((await loadWallet()) ? "idle" : "failed");
+    runTask("retry", async () => {
+      setHasRetryFailed(false);
+      const isLoaded = await loadWallet();
+      setHasRetryFailed(!isLoaded);
     });
   }
 
   function exportRawData(): void {
     exportFile({
+      kind: "raw-data",
       title: "Save the raw data",
       createFile: async () => ({
         name: `earnback-raw-data-${createActionContext(services).today}.json`,
@@ -70,7 +74,7 @@ export function useRecoveryScreen({
   }
 
   function resetWallet(): void {
-    runTask(() =>
+    runTask("reset", () =>
       overwriteWallet().catch((error: unknown) => {
         console.warn("Failed to store an empty wallet", error);
         showFailureDialog({
@@ -93,5 +97,14 @@ export function useRecoveryScreen({
     });
   }
 
-  return { retryStatus, destinationDialog, retryLoad, exportRawData, restoreBackup, confirmReset };
+  return {
+    activeTask,
+    isExporting: activeExport === "raw-data",
+    hasRetryFailed,
+    destinationDialog,
+    retryLoad,
+    exportRawData,
+    restoreBackup,
+    confirmReset,
+  };
 }

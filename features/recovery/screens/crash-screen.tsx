@@ -17,7 +17,7 @@ import { ConfirmationHost } from "@/shared/overlays/confirmation";
 export function CrashScreen({ onReset }: { readonly onReset: () => void }): ReactElement {
   const { clock } = useServices();
   const store = useWalletStore();
-  const { exportFile, destinationDialog } = useFileExport();
+  const { activeExport, exportFile, destinationDialog } = useFileExport();
   return (
     <Screen>
       <ScreenScroll contentContainerStyle={{ justifyContent: "center" }}>
@@ -31,6 +31,7 @@ export function CrashScreen({ onReset }: { readonly onReset: () => void }): Reac
           <Button
             label="Save a backup"
             variant="secondary"
+            isLoading={activeExport === "backup"}
             onPress={() => exportFile(createBackupRequest(store, clock))}
           />
         </EmptyState>

@@ -37,15 +37,23 @@ export function RecoveryScreen({
   error,
   ...actions
 }: RecoveryActions & { readonly error: DomainError }): ReactElement {
-  const { retryStatus, destinationDialog, retryLoad, exportRawData, restoreBackup, confirmReset } =
-    useRecoveryScreen(actions);
+  const {
+    activeTask,
+    isExporting,
+    hasRetryFailed,
+    destinationDialog,
+    retryLoad,
+    exportRawData,
+    restoreBackup,
+    confirmReset,
+  } = useRecoveryScreen(actions);
   const { nextStep, ...explanation } = error.code === "newer-version" ? NEWER_VERSION : UNREADABLE;
   return (
     <Screen>
       <ScreenScroll contentContainerStyle={{ justifyContent: "center" }}>
         <EmptyState {...explanation} />
-        <Button label="Try again" isLoading={retryStatus === "loading"} onPress={retryLoad} />
-        {retryStatus === "failed" && (
+        <Button label="Try again" isLoading={activeTask === "retry"} onPress={retryLoad} />
+        {hasRetryFailed && (
           <Column role="alert" aria-live="polite">
             <Banner
               tone="warning"
@@ -60,12 +68,14 @@ export function RecoveryScreen({
             icon="tray-arrow-up"
             label="Save the raw data"
             description="Keep a copy of what’s stored"
+            value={isExporting ? "Exporting…" : undefined}
             onPress={exportRawData}
           />
           <MenuRow
             icon="tray-arrow-down"
             label="Restore from a backup"
             description="Use a file you exported earlier"
+            value={activeTask === "restore" ? "Loading…" : undefined}
             onPress={restoreBackup}
           />
           <MenuRow
@@ -73,6 +83,7 @@ export function RecoveryScreen({
             label="Start over"
             description="Erase this wallet and begin again"
             isDestructive
+            value={activeTask === "reset" ? "Erasing…" : undefined}
             onPress={confirmReset}
           />
         </ListGroup>

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { serializeBackup } from "@/domain/backup";
 import { LIMITS } from "@/domain/limits";
@@ -15,6 +15,10 @@ import { EXPORTED_AT } from "@/test/stored-wallets";
 import { addClaims, createTestWallet } from "@/test/wallets";
 
 const BACKUP_TEXT = JSON.stringify(fixture);
+const TEN_CARD_BACKUP_TEXT = serializeBackup(
+  createTestWallet({ cards: Array(10).fill({}) }),
+  EXPORTED_AT,
+);
 const SAVE_BUTTON = /^Save a backup/;
 
 function createClaimedWallet(settings) {
@@ -77,6 +81,24 @@ describe("exporting", () => {
     expect(backupFiles.shareFile).toHaveBeenCalledTimes(1);
   });
 
+  it.each([
+    ["a backup", SAVE_BUTTON],
+    ["the claims", /^Export claims/],
+  ])("shows progress in its row while exporting %s", async (_description, name) => {
+    const { backupFiles } = await openSettings();
+    backupFiles.shareFile.mockReturnValue(new Promise(() => undefined));
+    await pressButton(name);
+    expect(screen.getByRole("button", { name: /Exporting…$/ })).toHaveAccessibleName(name);
+  });
+
+  it("shows progress before it creates the file", async () => {
+    const { backupFiles } = await openSettings();
+    await act(async () => fireEvent.press(screen.getByRole("button", { name: SAVE_BUTTON })));
+    expect(screen.getByText("Exporting…")).toBeOnTheScreen();
+    expect(backupFiles.shareFile).not.toHaveBeenCalled();
+    await advanceTime();
+  });
+
   it("reports a failure and records no export", async () => {
     jest.spyOn(console, "warn").mockImplementation();
     const services = await openSettings();
@@ -87,8 +109,8 @@ describe("exporting", () => {
   });
 
   it.each([
-    ["records an export to a folder", true, "Exported today"],
-    ["records no export when the folder picker is cancelled", false, "Never exported"],
+    ["records an export to a directory", true, "Exported today"],
+    ["records no export when the directory picker is cancelled", false, "Never exported"],
   ])("%s", async (_name, isSaved, expectedText) => {
     const { backupFiles } = await openSettings();
     backupFiles.saveFile = jest.fn().mockResolvedValue(isSaved);
@@ -98,7 +120,7 @@ describe("exporting", () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  it("offers the share sheet beside a folder", async () => {
+  it("offers the share sheet beside the directory picker", async () => {
     const { backupFiles } = await openSettings();
     backupFiles.saveFile = jest.fn();
     await pressButton(SAVE_BUTTON);
@@ -138,6 +160,18 @@ describe("restoring", () => {
     expect(screen.getByText(/On this phone now: 1 card and 1 claim/)).toBeOnTheScreen();
   });
 
+  it("shows progress while it reads the file", async () => {
+    await pickFile(await openSettings(), "", { readText: () => new Promise(() => undefined) });
+    expect(screen.getByLabelText("Restore from a backup, Loading…")).toBeOnTheScreen();
+  });
+
+  it("shows progress while it stores the backup", async () => {
+    const services = await openSettings();
+    jest.spyOn(services.storage, "setItem").mockReturnValue(new Promise(() => undefined));
+    await restoreBackup(services, BACKUP_TEXT);
+    expect(screen.getByLabelText("Restore from a backup, Loading…")).toBeOnTheScreen();
+  });
+
   it("changes nothing when the confirmation is cancelled", async () => {
     const services = await openSettings();
     const expectedWallet = await readStoredWallet(services);
@@ -175,14 +209,14 @@ describe("restoring", () => {
     });
   });
 
+  it("says how many cards the free plan makes read-only", async () => {
+    await pickFile(await openSettings(), TEN_CARD_BACKUP_TEXT);
+    expect(screen.getByText(/7 cards will be read-only/)).toBeOnTheScreen();
+  });
+
   it("keeps all ten cards on the free plan", async () => {
     const services = await openSettings();
-    await pickFile(
-      services,
-      serializeBackup(createTestWallet({ cards: Array(10).fill({}) }), EXPORTED_AT),
-    );
-    expect(screen.getByText(/7 cards will be read-only/)).toBeOnTheScreen();
-    await pressButton("Replace my wallet");
+    await restoreBackup(services, TEN_CARD_BACKUP_TEXT);
     expect((await readStoredWallet(services)).userCards).toHaveLength(10);
   });
 

@@ -31,8 +31,8 @@ export function BackupSection(): ReactElement {
   const store = useWalletStore();
   const today = useToday();
   const lastBackupOn = useWalletState((state) => state.wallet.settings.lastBackupOn);
-  const restoreBackup = useRestoreBackup();
-  const { exportFile, destinationDialog } = useFileExport();
+  const { restoreBackup, isRestoring } = useRestoreBackup();
+  const { activeExport, exportFile, destinationDialog } = useFileExport();
 
   function exportClaims(): void {
     const { wallet } = store.getState();
@@ -41,6 +41,7 @@ export function BackupSection(): ReactElement {
       return;
     }
     exportFile({
+      kind: "claims",
       title: "Export claims",
       createFile: () => ({
         name: `earnback-claims-${today}.csv`,
@@ -56,13 +57,19 @@ export function BackupSection(): ReactElement {
         <MenuRow
           icon="tray-arrow-up"
           label="Save a backup"
-          value={formatLastExport(lastBackupOn, today)}
+          value={activeExport === "backup" ? "Exporting…" : formatLastExport(lastBackupOn, today)}
           onPress={() => exportFile(createBackupRequest(store, clock))}
         />
-        <MenuRow icon="tray-arrow-down" label="Restore from a backup" onPress={restoreBackup} />
+        <MenuRow
+          icon="tray-arrow-down"
+          label="Restore from a backup"
+          value={isRestoring ? "Loading…" : undefined}
+          onPress={restoreBackup}
+        />
         <MenuRow
           icon="table-arrow-right"
           label="Export claims for a spreadsheet"
+          value={activeExport === "claims" ? "Exporting…" : undefined}
           onPress={exportClaims}
         />
       </ListGroup>
