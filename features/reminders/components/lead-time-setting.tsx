@@ -35,14 +35,14 @@ export function LeadTimeSetting(): ReactElement {
           value={formatLeadTime(dayCount)}
           description={
             isPremium
-              ? "Each credit can have its own"
+              ? "You can also set it per credit"
               : `Choose 1 to ${LIMITS.reminderDays} days with Premium`
           }
           trailingIcon={isPremium ? "chevron-right" : "lock-outline"}
           onPress={() => requirePremium({ feature: "reminders" }, () => setIsSheetOpen(true))}
         />
       </ListGroup>
-      <Text variant="caption" paddingHorizontal={14}>
+      <Text variant="caption" marginHorizontal={4}>
         You also get a reminder {formatLeadTime(FEE_REMINDER_DAYS)} an annual fee and{" "}
         {formatLeadTime(BONUS_REMINDER_DAYS)} a sign-up bonus ends.
       </Text>
