@@ -14,7 +14,7 @@ import { Text } from "@/shared/components/text";
 import { FieldFrame } from "@/shared/forms/field-frame";
 import { Sheet } from "@/shared/overlays/sheet";
 
-import { formatCardCount } from "../card-count-text";
+import { formatCardCount } from "../model/card-count-text";
 
 const FREE_PLAN_HINT = `The free plan covers your ${FREE_CARD_COUNT} oldest cards, moved ones included. The rest will be read-only.`;
 

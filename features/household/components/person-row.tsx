@@ -6,7 +6,7 @@ import { ListRow } from "@/shared/components/list";
 import { Row } from "@/shared/components/stack";
 import { Text } from "@/shared/components/text";
 
-import { formatCardCount } from "../card-count-text";
+import { formatCardCount } from "../model/card-count-text";
 
 interface PersonRowProps {
   readonly person: Person;

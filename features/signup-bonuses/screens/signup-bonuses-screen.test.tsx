@@ -31,6 +31,13 @@ async function openBlankForm(wallet) {
   return services;
 }
 
+async function removeBonus() {
+  const services = await openBonuses(addBonus());
+  await pressButton("Edit bonus, Test Card");
+  await pressButton("Remove bonus");
+  return services;
+}
+
 describe("the bonus form", () => {
   it("stores a bonus in miles", async () => {
     const services = await openBlankForm(MILES_WALLET);
@@ -66,11 +73,13 @@ describe("the bonus form", () => {
     expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
   });
 
-  it("removes a bonus until Undo restores it", async () => {
-    const services = await openBonuses(addBonus());
-    await pressButton("Edit bonus, Test Card");
-    await pressButton("Remove bonus");
+  it("removes a bonus", async () => {
+    const services = await removeBonus();
     expect((await readStoredWallet(services)).signupBonuses).toEqual([]);
+  });
+
+  it("restores a removed bonus on Undo", async () => {
+    const services = await removeBonus();
     await pressButton("Undo");
     expect((await readStoredWallet(services)).signupBonuses).toEqual([createBonus()]);
   });

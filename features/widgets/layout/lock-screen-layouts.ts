@@ -1,9 +1,13 @@
-import { formatMonthDay } from "@/domain/cached-dates";
 import { formatDaysLeft } from "@/domain/text";
 import { type WidgetContent } from "@/domain/widget-content";
 
 import { createColumn, createText, type WidgetLayout, type WidgetNode } from "./widget-nodes";
-import { formatBalance, formatCreditHeadline, getEmptyMessage } from "./widget-text";
+import {
+  formatBalance,
+  formatCreditHeadline,
+  formatTotalLine,
+  getEmptyMessage,
+} from "./widget-text";
 
 function createLayout(alignment: WidgetLayout["alignment"], children: WidgetNode[]): WidgetLayout {
   return { ...createColumn(children, { alignment }), theme: "monochrome" };
@@ -36,9 +40,6 @@ export function createRectangularLayout(content: WidgetContent): WidgetLayout {
 }
 
 export function createInlineLayout(content: WidgetContent): WidgetLayout {
-  const text =
-    content.kind === "open"
-      ? `${formatBalance(content.total)} to use by ${formatMonthDay(content.deadline)}`
-      : getEmptyMessage(content).title;
+  const text = content.kind === "open" ? formatTotalLine(content) : getEmptyMessage(content).title;
   return createLayout("leading", [createText(text, 15)]);
 }

@@ -1,7 +1,12 @@
 import { formatMonthDay } from "@/domain/cached-dates";
 import { formatMoney } from "@/domain/money";
 import { formatDaysLeft, formatQuantity } from "@/domain/text";
-import { type EmptyContent, type WidgetContent, type WidgetCredit } from "@/domain/widget-content";
+import {
+  type EmptyContent,
+  type OpenCreditsContent,
+  type WidgetContent,
+  type WidgetCredit,
+} from "@/domain/widget-content";
 import { type Balance } from "@/domain/widget-snapshot";
 
 import { type IconNode } from "./widget-nodes";
@@ -36,6 +41,11 @@ export function formatCreditHeadline({ remaining, title }: WidgetCredit): string
   return remaining > 0 ? `${formatMoney(remaining)} ${title}` : title;
 }
 
+/** Formats "$150 to use by Sep 30". */
+export function formatTotalLine({ total, deadline }: OpenCreditsContent): string {
+  return `${formatBalance(total)} to use by ${formatMonthDay(deadline)}`;
+}
+
 /** Formats "6d" or "Today". */
 export function formatShortDaysLeft(dayCount: number): string {
   return dayCount === 0 ? "Today" : `${dayCount}d`;
@@ -59,6 +69,5 @@ export function formatSpokenSummary(content: WidgetContent): string {
     .map((credit) =>
       [formatCreditHeadline(credit), credit.cardName, formatDaysLeft(credit.daysLeft)].join(", "),
     );
-  const totalLine = `${formatBalance(content.total)} to use by ${formatMonthDay(content.deadline)}`;
-  return [totalLine, ...creditLines].join(". ");
+  return [formatTotalLine(content), ...creditLines].join(". ");
 }
