@@ -1,6 +1,8 @@
 import { pressButton, pressControl } from "../preview";
 import { captureState } from "./capture";
 
+const BUY_BUTTON = /^Buy Premium/;
+
 async function openPaywall(page) {
   await pressControl(page, "tab", "Settings");
   await pressButton(page, /^Upgrade to Premium/);
@@ -8,12 +10,17 @@ async function openPaywall(page) {
 
 async function buyPremium(page) {
   await openPaywall(page);
-  await pressButton(page, /^Buy Premium/);
+  await pressButton(page, BUY_BUTTON);
 }
 
 captureState("paywall", { scenario: "free", isDense: true }, openPaywall);
 captureState("paywall-no-price", { scenario: "free", billing: "unreachable" }, openPaywall);
-captureState("paywall-slow", { scenario: "free", billing: "slow" }, buyPremium);
+captureState("paywall-slow", { scenario: "free", billing: "slow" }, async (page) => {
+  await openPaywall(page);
+  // With timers running, the purchase can finish before the screenshots are taken.
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await pressButton(page, BUY_BUTTON);
+});
 captureState(
   "paywall-declined",
   { scenario: "free", billing: "declined", isDense: true },

@@ -19,7 +19,10 @@ function captureDueRecap(name, wallet) {
 
 captureState("recap", { scenario: "household", isDense: true }, openRecap);
 captureState("recap-long-text", { scenario: "long-text", isDense: true }, openRecap);
-captureState("recap-read-only", { scenario: "lapsed" }, openRecap);
+captureState("recap-read-only", { scenario: "lapsed" }, async (page) => {
+  await openRecap(page);
+  await pressButton(page, /^Show \d+ more/);
+});
 captureState("recap-logged", { scenario: "free" }, async (page) => {
   await openRecap(page);
   await pressButton(page, /^Log \$/);

@@ -48,7 +48,7 @@ export function MonthChart({ months, selectedMonth, onSelect }: MonthChartProps)
             >
               <Text
                 variant="moneySmall"
-                fontSize={11.5}
+                fontSize={11}
                 maxFontSizeMultiplier={1.15}
                 color={month.captured > 0 ? "$text" : "$muted"}
               >

@@ -24,7 +24,7 @@ const BENEFITS: readonly IconListItem[] = [
   {
     icon: "bell-ring-outline",
     title: "Reminders on your schedule",
-    description: `From 1 to ${LIMITS.reminderDays} days ahead, per credit.`,
+    description: `1 to ${LIMITS.reminderDays} days ahead, per credit.`,
   },
   {
     icon: "account-multiple-outline",
