@@ -152,7 +152,7 @@ describe("the recap stays closed", () => {
 
   it("under a dialog", async () => {
     const services = await renderApp({ wallet });
-    await pressButton(/^Test Card/);
+    await pressButton(/^Test Card, .* captured/);
     await pressButton("Card options");
     await pressButton("Delete card");
     await foregroundOn(services, "2027-05-01");
