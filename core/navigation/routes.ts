@@ -27,7 +27,7 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   AddCard: { prefill?: CardPrefill } | undefined;
   CardSetup: { catalogCardId: string; prefill?: CardPrefill };
-  CustomCard: { prefill?: CardPrefill } | undefined;
+  CustomCard: { name?: string; prefill?: CardPrefill } | undefined;
   CardDetail: { userCardId: string };
   EditCard: { userCardId: string };
   CatchUp: { userCardId: string };

@@ -8,13 +8,12 @@ import { type HeldCard } from "@/domain/held-cards";
 import { type SignupBonus } from "@/domain/schemas/wallet";
 import { findBonus } from "@/domain/signup-bonuses";
 import { TextButton } from "@/shared/components/button";
-import { Column, Row } from "@/shared/components/stack";
 import { useCardCurrency } from "@/shared/earn-rates/use-card-currency";
 import { reportResult, showToast } from "@/shared/feedback/toast-store";
+import { FieldPair } from "@/shared/forms/field-pair";
 import { FormSheet } from "@/shared/forms/form-sheet";
 import { FormTextField } from "@/shared/forms/form-text-field";
 import { DateField } from "@/shared/forms/picker-fields";
-import { useWidthClass } from "@/shared/layout/width-class";
 
 import { createBlankValues, createBonusFormSchema, formatBonusValues } from "./bonus-form";
 
@@ -50,7 +49,6 @@ export function BonusSheet({ card, onClose }: BonusSheetProps): ReactElement {
   const bonus = findBonus(useWallet(), card.id);
   const { unit } = useCardCurrency(card);
   const isCash = unit === "cash";
-  const minFieldWidth = useWidthClass() === "stacked" ? "100%" : 0;
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createBonusFormSchema(isCash)),
     defaultValues: bonus ? formatBonusValues(bonus, isCash) : createBlankValues(today),
@@ -69,11 +67,9 @@ export function BonusSheet({ card, onClose }: BonusSheetProps): ReactElement {
       onSubmit={submitForm}
       onClose={onClose}
     >
-      <Row gap={12} flexWrap="wrap" alignItems="flex-start">
-        <Column flex={1} minWidth={minFieldWidth}>
-          <FormTextField control={control} name="spendTarget" label="Spend target" isMoney />
-        </Column>
-        <Column flex={1} minWidth={minFieldWidth}>
+      <FieldPair
+        first={<FormTextField control={control} name="spendTarget" label="Spend target" isMoney />}
+        second={
           <FormTextField
             control={control}
             name="spentSoFar"
@@ -81,8 +77,8 @@ export function BonusSheet({ card, onClose }: BonusSheetProps): ReactElement {
             placeholder="0"
             isMoney
           />
-        </Column>
-      </Row>
+        }
+      />
       <FormTextField
         control={control}
         name="bonusPoints"

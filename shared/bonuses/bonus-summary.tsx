@@ -27,7 +27,7 @@ const BAR_COLORS: Record<BonusStatus, ColorName> = {
   expired: "muted",
 };
 
-function describeOutlook(bonus: SignupBonus, today: LocalDate): { lead: string; rest: string } {
+function describeProgress(bonus: SignupBonus, today: LocalDate): { lead: string; rest: string } {
   const status = getBonusStatus(bonus, today);
   const remaining = formatMoney(getRemainingSpend(bonus));
   if (status === "met") {
@@ -52,7 +52,7 @@ export function BonusSummary({ card, bonus }: BonusSummaryProps): ReactElement {
   const { unit, centsPerPoint } = useCardCurrency(card);
   const status = getBonusStatus(bonus, today);
   const value = formatMoney(getBonusValue(bonus, centsPerPoint));
-  const { lead, rest } = describeOutlook(bonus, today);
+  const { lead, rest } = describeProgress(bonus, today);
   return (
     <Column gap={10} padding={14}>
       <Row columnGap={8} rowGap={4} flexWrap="wrap" justifyContent="space-between">

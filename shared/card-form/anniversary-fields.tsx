@@ -10,10 +10,10 @@ import { type Option } from "@/shared/components/option";
 import { Column, Surface } from "@/shared/components/stack";
 import { Text } from "@/shared/components/text";
 import { Toggle } from "@/shared/components/toggle";
+import { FieldPair } from "@/shared/forms/field-pair";
 import { FormTextField } from "@/shared/forms/form-text-field";
 import { SelectField } from "@/shared/forms/picker-fields";
 
-import { FieldPair } from "./field-pair";
 import { type CardForm } from "./use-card-form";
 import { useRenewalDate } from "./use-renewal-date";
 
@@ -71,7 +71,8 @@ export function AnniversaryFields({ form, perks }: AnniversaryFieldsProps): Reac
   return (
     <Column gap={6}>
       <FieldPair
-        wide={
+        isFirstWider
+        first={
           <SelectField
             label="Anniversary month"
             options={MONTH_OPTIONS}
@@ -79,7 +80,7 @@ export function AnniversaryFields({ form, perks }: AnniversaryFieldsProps): Reac
             onChange={selectMonth}
           />
         }
-        narrow={
+        second={
           hasMonth && (
             <FormTextField
               control={control}

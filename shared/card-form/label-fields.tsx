@@ -1,15 +1,16 @@
 import { type ReactElement } from "react";
 
+import { FieldPair } from "@/shared/forms/field-pair";
 import { FormTextField } from "@/shared/forms/form-text-field";
 
-import { FieldPair } from "./field-pair";
 import { type CardForm } from "./use-card-form";
 
 /** The optional nickname and last digits, which distinguish two cards of one product. */
 export function LabelFields({ form }: { readonly form: CardForm }): ReactElement {
   return (
     <FieldPair
-      wide={
+      isFirstWider
+      first={
         <FormTextField
           control={form.control}
           name="details.nickname"
@@ -19,7 +20,7 @@ export function LabelFields({ form }: { readonly form: CardForm }): ReactElement
           autoCorrect={false}
         />
       }
-      narrow={
+      second={
         <FormTextField
           control={form.control}
           name="details.lastDigits"

@@ -7,11 +7,12 @@ import { getRewardCurrency } from "@/domain/point-values";
 import { CardFace } from "@/shared/cards/card-face";
 import { Row } from "@/shared/components/stack";
 import { Text } from "@/shared/components/text";
+import { formatMultiplier } from "@/shared/earn-rates/rate-labels";
+import { FieldPair } from "@/shared/forms/field-pair";
 import { FormTextField } from "@/shared/forms/form-text-field";
 import { SelectField } from "@/shared/forms/picker-fields";
 
 import { FaceColorField } from "./face-color-field";
-import { FieldPair } from "./field-pair";
 import { type CardForm } from "./use-card-form";
 
 const CURRENCY_OPTIONS = [
@@ -23,7 +24,6 @@ function ProductPreview({ form }: { readonly form: CardForm }): ReactElement {
   const terms = useWatch({ control: form.control, name: "terms" });
   const rate = parseEarnRateInput(terms.baseRate);
   const { unit } = getRewardCurrency(terms.rewardCurrency, REWARD_CURRENCIES);
-  const isCash = unit === "cash";
   return (
     <CardFace
       faceColor={terms.faceColor}
@@ -32,8 +32,8 @@ function ProductPreview({ form }: { readonly form: CardForm }): ReactElement {
     >
       {rate.ok && (
         <Row columnGap={8} alignItems="baseline" flexWrap="wrap">
-          <Text variant="moneyLarge">{`${rate.value}${isCash ? "%" : "x"}`}</Text>
-          <Text flexShrink={1}>{isCash ? "back" : unit} on everything</Text>
+          <Text variant="moneyLarge">{formatMultiplier(rate.value, unit)}</Text>
+          <Text flexShrink={1}>{unit === "cash" ? "back" : unit} on everything</Text>
         </Row>
       )}
     </CardFace>
@@ -64,7 +64,8 @@ export function ProductFields({ form }: { readonly form: CardForm }): ReactEleme
       />
       <FaceColorField form={form} />
       <FieldPair
-        wide={
+        isFirstWider
+        first={
           <SelectField
             label="Rewards"
             options={CURRENCY_OPTIONS}
@@ -72,7 +73,7 @@ export function ProductFields({ form }: { readonly form: CardForm }): ReactEleme
             onChange={currencyField.onChange}
           />
         }
-        narrow={
+        second={
           <FormTextField
             control={control}
             name="terms.baseRate"

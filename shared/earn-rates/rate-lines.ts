@@ -5,14 +5,14 @@ import { type EarnRate } from "@/domain/schemas/catalog";
 import { formatList } from "@/domain/text";
 import { PURCHASE_CATEGORY_DETAILS } from "@/shared/perks/purchase-categories";
 
-const MAX_MERCHANT_COUNT = 2;
+const MAX_MERCHANT_COUNT = 4;
 
 interface RateLine {
   readonly key: string;
   readonly multiplier: number;
   /** "Dining and groceries". */
   readonly title: string;
-  /** Merchants, end date and note. Empty for an unconditional rate. */
+  /** Merchants, end date and note, one a line. Empty for an unconditional rate. */
   readonly conditions: string;
 }
 
@@ -27,13 +27,23 @@ function formatConditions({ merchants, endsOn, note }: EarnRate, today: LocalDat
     note,
   ]
     .filter(Boolean)
-    .join(" · ");
+    .join("\n");
+}
+
+function formatCategory(rate: EarnRate): string {
+  const { category } = rate;
+  // Unlike the purchase category "Other travel", this rate includes flights, hotels and car rental.
+  if (category === "travel") {
+    return "Travel";
+  }
+  if (category === "other" && !isBaseRate(rate)) {
+    return "Purchases";
+  }
+  return isPurchaseCategory(category) ? PURCHASE_CATEGORY_DETAILS[category].label : category;
 }
 
 function formatCategories(rates: readonly EarnRate[]): string {
-  const labels = rates.map(({ category }) =>
-    isPurchaseCategory(category) ? PURCHASE_CATEGORY_DETAILS[category].label : category,
-  );
+  const labels = rates.map(formatCategory);
   return formatList(
     [...new Set(labels)].map((label, index) => (index === 0 ? label : label.toLowerCase())),
   );

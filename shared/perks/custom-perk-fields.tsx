@@ -2,19 +2,24 @@ import { type ReactElement } from "react";
 import { useController, type Control } from "react-hook-form";
 
 import { type HeldCard } from "@/domain/held-cards";
-import { PURCHASE_CATEGORIES, type Period, type PurchaseCategory } from "@/domain/schemas/catalog";
+import {
+  perkSchema,
+  PURCHASE_CATEGORIES,
+  type Period,
+  type PurchaseCategory,
+} from "@/domain/schemas/catalog";
 import { type Option } from "@/shared/components/option";
 import { SegmentedControl } from "@/shared/components/segmented-control";
-import { Column, Row } from "@/shared/components/stack";
+import { FieldPair } from "@/shared/forms/field-pair";
 import { FormTextField } from "@/shared/forms/form-text-field";
 import { SelectField } from "@/shared/forms/picker-fields";
-import { useWidthClass } from "@/shared/layout/width-class";
 
 import {
   MULTI_YEAR_MONTH_COUNT,
   type CustomPerkFormInput,
   type CustomPerkFormOutput,
 } from "./custom-perk-form";
+import { formatFrequencyTitle } from "./perk-labels";
 import { PURCHASE_CATEGORY_DETAILS } from "./purchase-categories";
 import { ResetBasisField } from "./reset-basis-field";
 
@@ -23,13 +28,10 @@ const KIND_OPTIONS: Option<CustomPerkFormInput["kind"]>[] = [
   { value: "award", label: "Free night or award" },
 ];
 
-const PERIOD_OPTIONS: Option<Period>[] = [
-  { value: "monthly", label: "Monthly" },
-  { value: "quarterly", label: "Quarterly" },
-  { value: "semiannual", label: "Twice a year" },
-  { value: "annual", label: "Yearly" },
-  { value: "multiyear", label: `Every ${MULTI_YEAR_MONTH_COUNT / 12} years` },
-];
+const PERIOD_OPTIONS = perkSchema.shape.period.options.map((period): Option<Period> => ({
+  value: period,
+  label: formatFrequencyTitle({ period, periodMonths: MULTI_YEAR_MONTH_COUNT }),
+}));
 
 const CATEGORY_LABEL_OVERRIDES: Partial<Record<PurchaseCategory, string>> = {
   travel: "Any travel",
@@ -50,28 +52,27 @@ function ScheduleFields({ control, card }: ScheduleFieldsProps): ReactElement {
   const { field: period } = useController({ control, name: "period" });
   const { field: category } = useController({ control, name: "purchaseCategory" });
   const { field: resetBasis } = useController({ control, name: "resetBasis" });
-  const minWidth = useWidthClass() === "stacked" ? "100%" : 0;
   const isResetByCard = card.resetsYearlyPerksOnAnniversary && period.value === "annual";
   return (
     <>
-      <Row gap={12} flexWrap="wrap" alignItems="flex-start">
-        <Column flex={1} minWidth={minWidth}>
+      <FieldPair
+        first={
           <SelectField
             label="How often"
             options={PERIOD_OPTIONS}
             value={period.value}
             onChange={period.onChange}
           />
-        </Column>
-        <Column flex={1} minWidth={minWidth}>
+        }
+        second={
           <SelectField
             label="Category"
             options={CATEGORY_OPTIONS}
             value={category.value}
             onChange={category.onChange}
           />
-        </Column>
-      </Row>
+        }
+      />
       {period.value !== "multiyear" && !isResetByCard && (
         <ResetBasisField
           card={card}

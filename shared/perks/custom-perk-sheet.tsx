@@ -3,9 +3,9 @@ import { useState, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
 
 import { useServices } from "@/core/services/services";
-import { useDispatch, useWallet } from "@/core/store/hooks";
+import { useDispatch } from "@/core/store/hooks";
 import { deleteCustomPerk, saveCustomPerk } from "@/domain/actions/custom-perks";
-import { findHeldCard, type HeldPerk } from "@/domain/held-cards";
+import { type HeldCard, type HeldPerk } from "@/domain/held-cards";
 import { formatQuantity } from "@/domain/text";
 import { TextButton } from "@/shared/components/button";
 import { reportResult } from "@/shared/feedback/toast-store";
@@ -60,21 +60,16 @@ function DeletePerkButton({ perk, onDeleted }: DeletePerkButtonProps): ReactElem
 }
 
 interface CustomPerkSheetProps {
-  readonly userCardId: string;
+  readonly card: HeldCard;
   /** The custom perk to edit. Without it the sheet adds one. */
   readonly perk?: HeldPerk;
   readonly onClose: () => void;
 }
 
 /** Adds or edits a credit or award of the user's own. */
-export function CustomPerkSheet({
-  userCardId,
-  perk,
-  onClose,
-}: CustomPerkSheetProps): ReactElement | null {
+export function CustomPerkSheet({ card, perk, onClose }: CustomPerkSheetProps): ReactElement {
   const { createId } = useServices();
   const dispatch = useDispatch();
-  const card = findHeldCard(useWallet(), userCardId);
   // The id is fixed for the life of the sheet, so that a repeated save adds one perk.
   const [baseTerms] = useState(() => perk?.defaultTerms ?? { id: createId() });
   const { control, formState, handleSubmit } = useForm<
@@ -87,15 +82,15 @@ export function CustomPerkSheet({
   });
 
   const savePerk = handleSubmit((form) => {
-    const result = dispatch(saveCustomPerk, { userCardId, perk: toCustomPerk(form, baseTerms) });
+    const result = dispatch(saveCustomPerk, {
+      userCardId: card.id,
+      perk: toCustomPerk(form, baseTerms),
+    });
     if (reportResult(result, `${perk ? "Saved" : "Added"} ${form.title}`)) {
       onClose();
     }
   });
 
-  if (!card) {
-    return null;
-  }
   return (
     <FormSheet
       title={perk ? "Edit credit" : "Add a credit"}

@@ -20,18 +20,27 @@ const FREQUENCY_LABELS: Record<RecurringPeriod, string> = {
   annual: "yearly",
 };
 
+type Frequency = Pick<CatalogPerk, "period" | "periodMonths">;
+
 /** Formats "monthly", "twice a year" or "every 4 years". */
-export function formatFrequency({ period, periodMonths = 0 }: CatalogPerk): string {
+export function formatFrequency({ period, periodMonths = 0 }: Frequency): string {
   return period === "multiyear"
     ? `every ${Number((periodMonths / 12).toFixed(1))} years`
     : FREQUENCY_LABELS[period];
 }
 
-/** Formats "$10 monthly", "5,000 points yearly" or "2 uses yearly". `amount` is one period's. */
+/** Formats "Monthly", "Twice a year" or "Every 4 years". */
+export function formatFrequencyTitle(frequency: Frequency): string {
+  const text = formatFrequency(frequency);
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Formats "$10 monthly", "5,000 yearly" or "2 uses yearly". `amount` is one period's. */
 export function formatPerkTerms(terms: CatalogPerk, amount = terms.amount): string {
   const { certificate } = terms;
   if (certificate?.points) {
-    return `${formatCount(certificate.points)} points ${formatFrequency(terms)}`;
+    // The perk's title names the unit, which may be points, miles or Avios.
+    return `${formatCount(certificate.points)} ${formatFrequency(terms)}`;
   }
   const value = certificate ? formatQuantity(certificate.useCount, "use") : formatMoney(amount);
   return `${value} ${formatFrequency(terms)}`;

@@ -11,30 +11,41 @@ import { type LocalDate } from "@/domain/dates";
 import { findHeldCard, needsEnrollment, type CardPerk } from "@/domain/held-cards";
 import { formatMoney, type Cents } from "@/domain/money";
 import { type Failure } from "@/domain/result";
+import { formatList } from "@/domain/text";
 import { serializePerkKey } from "@/domain/wallet";
 import { reportResult, showToast } from "@/shared/feedback/toast-store";
 import { requestConfirmation } from "@/shared/overlays/confirmation";
 
 const DOUBLE_TAP_INTERVAL_MS = 600;
+const MAX_TITLE_COUNT = 3;
 
-/** Runs `proceed`, first asking "Are you enrolled?" and storing the answer if the perk needs it. */
+/**
+ * Calls `onEnrolled`, after one "Are you enrolled?" question if any of `cardPerks`, which belong
+ * to one card, needs enrollment. A confirmation is stored.
+ */
 export function confirmEnrollment(
   store: WalletStore,
-  { card, perk }: CardPerk,
-  proceed: () => void,
+  cardPerks: CardPerk | readonly CardPerk[],
+  onEnrolled: () => void,
 ): void {
-  if (!needsEnrollment(perk)) {
-    proceed();
+  const unenrolled = [cardPerks].flat().filter(({ perk }) => needsEnrollment(perk));
+  const card = unenrolled[0]?.card;
+  if (!card) {
+    onEnrolled();
     return;
   }
+  const titles = unenrolled.map(({ perk }) => perk.terms.title);
+  const verb = titles.length === 1 ? "pays" : "pay";
   requestConfirmation({
     title: "Are you enrolled?",
-    message: `${perk.terms.title} only pays out after you enroll with ${card.product.issuer}.`,
+    message: `${formatList(titles, MAX_TITLE_COUNT)} only ${verb} out after you enroll with ${card.product.issuer}.`,
     confirmLabel: "Yes, I’m enrolled",
     cancelLabel: "Not yet",
     onConfirm: () => {
-      store.getState().dispatch(setEnrolled, { ...perk.key, enrolled: true });
-      proceed();
+      for (const { perk } of unenrolled) {
+        store.getState().dispatch(setEnrolled, { ...perk.key, enrolled: true });
+      }
+      onEnrolled();
     },
   });
 }

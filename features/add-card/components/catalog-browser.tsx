@@ -4,11 +4,14 @@ import { CATALOG } from "@/catalog/catalog";
 import { getIssuerShortName, searchCatalog } from "@/domain/catalog-search";
 import { groupBy } from "@/domain/collections";
 import { type CatalogCard } from "@/domain/schemas/catalog";
+import { TextButton } from "@/shared/components/button";
 import { Chip, ChipScroller } from "@/shared/components/chip";
 import { SectionHeader } from "@/shared/components/list";
-import { Column } from "@/shared/components/stack";
+import { Column, Row } from "@/shared/components/stack";
 import { SearchField } from "@/shared/forms/text-field";
 import { GroupedList, type ListSection } from "@/shared/layout/grouped-list";
+import { ScreenFooter } from "@/shared/layout/screen";
+import { useSendMail } from "@/shared/mail/use-send-mail";
 
 import { CatalogRow } from "./catalog-row";
 import { NoResults } from "./no-results";
@@ -27,7 +30,8 @@ function listSections(query: string, issuer: string | null): ListSection<Catalog
 interface CatalogBrowserProps {
   readonly heldProductIds: ReadonlySet<string>;
   readonly onSelectCard: (catalogCardId: string) => void;
-  readonly onCreateCard: () => void;
+  /** `name` is the search text. */
+  readonly onCreateCard: (name: string) => void;
 }
 
 export function CatalogBrowser({
@@ -35,10 +39,12 @@ export function CatalogBrowser({
   onSelectCard,
   onCreateCard,
 }: CatalogBrowserProps): ReactElement {
+  const sendMail = useSendMail();
   const [query, setQuery] = useState("");
   const [issuer, setIssuer] = useState<string | null>(null);
   const sections = listSections(query, issuer);
   const resultsKey = sections.flatMap(({ items }) => items.map(({ id }) => id)).join();
+  const createCard = (): void => onCreateCard(query.trim());
   return (
     <>
       <Column gap={8} paddingHorizontal="$gutter" paddingTop={2}>
@@ -72,10 +78,16 @@ export function CatalogBrowser({
             query={query}
             issuer={issuer}
             onClearIssuer={() => setIssuer(null)}
-            onCreateCard={onCreateCard}
+            onCreateCard={createCard}
           />
         }
       />
+      <ScreenFooter>
+        <Row marginVertical={-6} columnGap={16} flexWrap="wrap" justifyContent="space-between">
+          <TextButton label="Card missing?" onPress={() => sendMail("Earnback: missing card")} />
+          <TextButton icon="plus" label="Create your own" onPress={createCard} />
+        </Row>
+      </ScreenFooter>
     </>
   );
 }

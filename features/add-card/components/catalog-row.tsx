@@ -12,20 +12,16 @@ import { Badge } from "@/shared/components/badge";
 import { Column, Row } from "@/shared/components/stack";
 import { Text } from "@/shared/components/text";
 import { Touchable } from "@/shared/components/touchable";
+import { joinPhrases } from "@/shared/layout/phrases";
 import { useWidthClass } from "@/shared/layout/width-class";
 
-const NO_BREAK_SPACE = "\u00A0";
-
-function listProductFacts(product: CatalogCard, today: LocalDate): string[] {
+function describeProduct(product: CatalogCard, today: LocalDate): string {
   const fee = getListedFee(product, today);
-  const feeText = fee > 0 ? `${formatMoney(fee)} fee` : "No annual fee";
   const perkCount = listStandardPerks(product, today).length;
-  return perkCount > 0 ? [feeText, formatQuantity(perkCount, "credit")] : [feeText];
-}
-
-/** Joins `facts` so that a line can break only between them. */
-function joinFacts(facts: readonly string[]): string {
-  return facts.map((fact) => fact.replaceAll(" ", NO_BREAK_SPACE)).join(" · ");
+  return joinPhrases(
+    fee > 0 ? `${formatMoney(fee)} fee` : "No annual fee",
+    perkCount > 0 && formatQuantity(perkCount, "credit"),
+  );
 }
 
 interface CatalogRowProps {
@@ -37,12 +33,12 @@ interface CatalogRowProps {
 export function CatalogRow({ product, isHeld, onPress }: CatalogRowProps): ReactElement {
   const today = useToday();
   const isStacked = useWidthClass() === "stacked";
-  const facts = listProductFacts(product, today);
+  const description = describeProduct(product, today);
   const yearlyValue = getYearlyCreditValue(product, today);
   const spokenParts = [
     product.name,
     product.issuer,
-    ...facts,
+    description,
     yearlyValue > 0 && `${formatMoney(yearlyValue)} a year`,
     isHeld && "in wallet",
   ];
@@ -53,7 +49,7 @@ export function CatalogRow({ product, isHeld, onPress }: CatalogRowProps): React
         <Row flex={1} columnGap={8} rowGap={4} flexWrap="wrap">
           <Column flex={1} minWidth={isStacked ? "100%" : 0}>
             <Text variant="label">{product.name}</Text>
-            <Text variant="caption">{joinFacts(facts)}</Text>
+            <Text variant="caption">{description}</Text>
           </Column>
           {isHeld && <Badge label="In wallet" tone="primary" />}
           {!isHeld && yearlyValue > 0 && (

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 import { useToday } from "@/core/store/hooks";
 import { formatMoney, type Cents } from "@/domain/money";
 import { getYearlyCreditValue, listStandardPerks } from "@/domain/product-value";
-import { type CatalogCard } from "@/domain/schemas/catalog";
+import { type CatalogCard, type CatalogPerk } from "@/domain/schemas/catalog";
 import { formatList, formatQuantity } from "@/domain/text";
 import { CardFace } from "@/shared/cards/card-face";
 import { ListGroup, MenuRow } from "@/shared/components/list";
@@ -12,24 +12,34 @@ import { Text } from "@/shared/components/text";
 
 import { BenefitsSheet } from "./benefits-sheet";
 
-const MAX_TITLE_COUNT = 2;
+/** Formats "4 credits and 2 benefits". Empty if both counts are 0. */
+function describeContents(perkCount: number, benefitCount: number): string {
+  const parts = [
+    perkCount > 0 && formatQuantity(perkCount, "credit"),
+    benefitCount > 0 && formatQuantity(benefitCount, "benefit"),
+  ];
+  return formatList(parts.filter((part) => part !== false));
+}
 
 interface CreditValueProps {
-  readonly perkCount: number;
+  readonly perks: readonly CatalogPerk[];
+  /** Excludes certificates and multi-year perks. */
   readonly yearlyValue: Cents;
 }
 
-function CreditValue({ perkCount, yearlyValue }: CreditValueProps): ReactElement {
-  if (perkCount === 0) {
+function CreditValue({ perks, yearlyValue }: CreditValueProps): ReactElement {
+  const countText = formatQuantity(perks.length, "credit");
+  if (perks.length === 0) {
     return <Text>No credits to track. Add it to see when it’s your best card to pay with.</Text>;
   }
   if (yearlyValue === 0) {
-    return <Text variant="heading">{formatQuantity(perkCount, "credit")} to track</Text>;
+    return <Text variant="heading">{countText} to track</Text>;
   }
+  const hasExcludedPerk = perks.some((perk) => perk.certificate || perk.period === "multiyear");
   return (
     <Column>
       <Text variant="caption" color="$text">
-        {formatQuantity(perkCount, "credit")} worth
+        {countText} {hasExcludedPerk ? "worth over" : "worth"}
       </Text>
       <Row columnGap={8} alignItems="baseline" flexWrap="wrap">
         <Text variant="moneyLarge">{formatMoney(yearlyValue)}</Text>
@@ -44,18 +54,18 @@ export function ProductSummary({ product }: { readonly product: CatalogCard }): 
   const today = useToday();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const perks = listStandardPerks(product, today);
-  const titles = [...perks.map(({ title }) => title), ...(product.ongoingBenefits ?? [])];
+  const contents = describeContents(perks.length, product.ongoingBenefits?.length ?? 0);
   return (
     <Column gap={12}>
       <CardFace faceColor={product.faceColor} overline={product.issuer} title={product.name}>
-        <CreditValue perkCount={perks.length} yearlyValue={getYearlyCreditValue(product, today)} />
+        <CreditValue perks={perks} yearlyValue={getYearlyCreditValue(product, today)} />
       </CardFace>
-      {titles.length > 0 && (
+      {contents !== "" && (
         <ListGroup>
           <MenuRow
             icon="ticket-confirmation-outline"
             label="What’s included"
-            description={formatList(titles, MAX_TITLE_COUNT)}
+            description={contents}
             onPress={() => setIsSheetOpen(true)}
           />
         </ListGroup>

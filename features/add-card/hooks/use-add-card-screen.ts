@@ -13,7 +13,7 @@ interface AddCardScreenModel {
   /** The number of cards added since the screen opened. */
   readonly addedCardCount: number;
   readonly openCardSetup: (catalogCardId: string) => void;
-  readonly openCustomCard: () => void;
+  readonly openCustomCard: (name: string) => void;
 }
 
 export function useAddCardScreen(prefill: CardPrefill | undefined): AddCardScreenModel {
@@ -39,6 +39,7 @@ export function useAddCardScreen(prefill: CardPrefill | undefined): AddCardScree
         () => navigation.navigate("CardSetup", { catalogCardId, prefill }),
         catalogCardId,
       ),
-    openCustomCard: () => requireCardSlot(() => navigation.navigate("CustomCard", { prefill })),
+    openCustomCard: (name) =>
+      requireCardSlot(() => navigation.navigate("CustomCard", { name, prefill })),
   };
 }

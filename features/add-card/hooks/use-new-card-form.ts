@@ -19,10 +19,12 @@ import { useRequirePremium } from "@/shared/premium/premium-gate";
 interface NewCardOptions {
   /** Absent for a custom card, whose product is created from the form. */
   readonly catalogCard?: CatalogCard;
-  readonly prefill: CardPrefill | undefined;
+  /** The initial name of a custom card. */
+  readonly name?: string;
+  readonly prefill?: CardPrefill;
 }
 
-export function useNewCardForm({ catalogCard, prefill }: NewCardOptions): CardFormModel {
+export function useNewCardForm({ catalogCard, name = "", prefill }: NewCardOptions): CardFormModel {
   const navigation = useNavigation();
   const wallet = useWallet();
   const today = useToday();
@@ -57,7 +59,7 @@ export function useNewCardForm({ catalogCard, prefill }: NewCardOptions): CardFo
 
   return useCardForm({
     initialValues: {
-      terms: catalogCard ? getProductTerms(catalogCard) : DEFAULT_PRODUCT_TERMS,
+      terms: catalogCard ? getProductTerms(catalogCard) : { ...DEFAULT_PRODUCT_TERMS, name },
       details: prefill ?? { ownerId: getPrimaryPerson(wallet).id, anniversaryMonth: null },
       fee: { amount: catalogCard ? getListedFee(catalogCard, today) : 0, scope: "onward" },
     },

@@ -70,6 +70,16 @@ describe("the catalogue", () => {
     expect(screen.getByRole("heading", { name: "Create a card" })).toBeOnTheScreen();
   });
 
+  it.each(["Create a card", "Create your own"])(
+    "uses the search text as the card name after %j",
+    async (buttonName) => {
+      await openCatalog();
+      await enterText(SEARCH_FIELD, " Hometown Rewards ");
+      await pressButton(buttonName);
+      expect(screen.getByLabelText("Card name")).toHaveProp("value", "Hometown Rewards");
+    },
+  );
+
   it("reports a missing card by mail without the search text", async () => {
     await openCatalog();
     await enterText(SEARCH_FIELD, "hometown");

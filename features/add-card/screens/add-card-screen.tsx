@@ -1,12 +1,9 @@
 import { type ReactElement } from "react";
 
 import { type StackScreenProps } from "@/core/navigation/routes";
-import { TextButton } from "@/shared/components/button";
 import { Chip } from "@/shared/components/chip";
-import { Row } from "@/shared/components/stack";
 import { StackHeader } from "@/shared/layout/headers";
-import { Screen, ScreenFooter } from "@/shared/layout/screen";
-import { useSendMail } from "@/shared/mail/use-send-mail";
+import { Screen } from "@/shared/layout/screen";
 
 import { CatalogBrowser } from "../components/catalog-browser";
 import { useAddCardScreen } from "../hooks/use-add-card-screen";
@@ -15,7 +12,6 @@ export function AddCardScreen({ navigation, route }: StackScreenProps<"AddCard">
   const { heldProductIds, addedCardCount, openCardSetup, openCustomCard } = useAddCardScreen(
     route.params?.prefill,
   );
-  const sendMail = useSendMail();
   const hasAddedCard = addedCardCount > 0;
   return (
     <Screen>
@@ -29,12 +25,6 @@ export function AddCardScreen({ navigation, route }: StackScreenProps<"AddCard">
         onSelectCard={openCardSetup}
         onCreateCard={openCustomCard}
       />
-      <ScreenFooter>
-        <Row marginVertical={-6} columnGap={16} flexWrap="wrap" justifyContent="space-between">
-          <TextButton label="Card missing?" onPress={() => sendMail("Earnback: missing card")} />
-          <TextButton icon="plus" label="Create your own" onPress={openCustomCard} />
-        </Row>
-      </ScreenFooter>
     </Screen>
   );
 }

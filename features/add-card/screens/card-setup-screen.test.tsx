@@ -83,6 +83,16 @@ describe("adding a catalogue card", () => {
     expect(summarizeWallet(wallet, "2028-01-01").cards[0].fee).toBe(32_500);
   });
 
+  it("counts credits and ongoing benefits separately", async () => {
+    await openSetup();
+    expect(screen.getByText("4 credits and 2 benefits")).toBeOnTheScreen();
+  });
+
+  it("gives the yearly value as a lower bound when it excludes an award", async () => {
+    await openSetup("Venture X");
+    expect(screen.getByText("3 credits worth over")).toBeOnTheScreen();
+  });
+
   it("lists what the card includes", async () => {
     await openSetup();
     await pressButton("What’s included");

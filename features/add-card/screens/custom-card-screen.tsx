@@ -12,7 +12,7 @@ import { Banner } from "@/shared/components/banner";
 import { useNewCardForm } from "../hooks/use-new-card-form";
 
 export function CustomCardScreen({ route }: StackScreenProps<"CustomCard">): ReactElement {
-  const { form, submitForm } = useNewCardForm({ prefill: route.params?.prefill });
+  const { form, submitForm } = useNewCardForm(route.params ?? {});
   return (
     <CardFormScreen form={form} title="Create a card" submitLabel="Add card" onSubmit={submitForm}>
       <ProductFields form={form} />

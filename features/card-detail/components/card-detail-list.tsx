@@ -4,12 +4,12 @@ import { useToday } from "@/core/store/hooks";
 import { isPerkTracked, needsEnrollment } from "@/domain/held-cards";
 import { type CardSummary } from "@/domain/wallet-summary";
 import { BonusSection } from "@/shared/bonuses/bonus-section";
+import { BenefitsSection } from "@/shared/cards/benefits-section";
 import { Column } from "@/shared/components/stack";
 import { EarnRatesSection } from "@/shared/earn-rates/earn-rates-section";
 import { GroupedList } from "@/shared/layout/grouped-list";
 import { CreditRow } from "@/shared/perks/credit-row";
 
-import { BenefitsSection } from "./benefits-section";
 import { CapturedFace } from "./captured-face";
 import { CatchUpOffer } from "./catch-up-offer";
 import { EnrollmentRow } from "./enrollment-row";
@@ -30,7 +30,7 @@ export function CardDetailList({ summary, onAddCredit }: CardDetailListProps): R
   const { card, perks } = summary;
   const today = useToday();
   const sections = usePerkSections(perks);
-  // These perks keep their switch after it is turned on, so that a wrong tap can be reversed.
+  // These perks keep their switch after it is turned on, so that an accidental tap can be reversed.
   const [initiallyUnenrolledIds] = useState(
     () => new Set(perks.filter(({ perk }) => needsEnrollment(perk)).map(({ id }) => id)),
   );

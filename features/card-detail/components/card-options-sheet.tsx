@@ -22,7 +22,7 @@ export function CardOptionsSheet({ card, onClose }: CardOptionsSheetProps): Reac
   const actions = useCardActions(card);
   const hasCatchUpPeriods = listCatchUpPeriods(card, useToday()).length > 0;
   const { id: userCardId, product, isEditable } = card;
-  const closeBefore = (action: () => void) => (): void => {
+  const closeSheetBefore = (action: () => void) => (): void => {
     onClose();
     action();
   };
@@ -38,8 +38,8 @@ export function CardOptionsSheet({ card, onClose }: CardOptionsSheetProps): Reac
           <MenuRow
             icon="pencil-outline"
             label="Edit card"
-            description="Fee, anniversary, nickname and owner"
-            onPress={closeBefore(() => navigation.navigate("EditCard", { userCardId }))}
+            description="Fee, anniversary and more"
+            onPress={closeSheetBefore(() => navigation.navigate("EditCard", { userCardId }))}
           />
         )}
         {isEditable && hasCatchUpPeriods && (
@@ -47,7 +47,7 @@ export function CardOptionsSheet({ card, onClose }: CardOptionsSheetProps): Reac
             icon="calendar-check-outline"
             label="Catch up on credits"
             description="Add what you used earlier this fee year"
-            onPress={closeBefore(() => navigation.navigate("CatchUp", { userCardId }))}
+            onPress={closeSheetBefore(() => navigation.navigate("CatchUp", { userCardId }))}
           />
         )}
         {isEditable && (
@@ -55,21 +55,21 @@ export function CardOptionsSheet({ card, onClose }: CardOptionsSheetProps): Reac
             icon="swap-horizontal"
             label="Change product"
             description="After an upgrade or downgrade"
-            onPress={closeBefore(actions.confirmProductChange)}
+            onPress={closeSheetBefore(actions.confirmProductChange)}
           />
         )}
         {card.closedOn ? (
           <MenuRow
             icon="restore"
             label="Reopen card"
-            onPress={closeBefore(actions.requestReopen)}
+            onPress={closeSheetBefore(actions.requestReopen)}
           />
         ) : (
           <MenuRow
             icon="archive-outline"
             label="Close card"
-            description="Stop tracking it and keep its history"
-            onPress={closeBefore(actions.confirmClose)}
+            description="Stop tracking, keep history"
+            onPress={closeSheetBefore(actions.confirmClose)}
           />
         )}
       </ListGroup>
@@ -78,7 +78,7 @@ export function CardOptionsSheet({ card, onClose }: CardOptionsSheetProps): Reac
           <MenuRow
             icon="flag-outline"
             label="Report wrong details"
-            onPress={closeBefore(() =>
+            onPress={closeSheetBefore(() =>
               sendMail(`Wrong details: ${product.issuer} ${product.name}`),
             )}
           />
@@ -87,7 +87,7 @@ export function CardOptionsSheet({ card, onClose }: CardOptionsSheetProps): Reac
           isDestructive
           icon="trash-can-outline"
           label="Delete card"
-          onPress={closeBefore(actions.confirmDelete)}
+          onPress={closeSheetBefore(actions.confirmDelete)}
         />
       </ListGroup>
     </Sheet>

@@ -1,19 +1,29 @@
 import { formatDate, formatShortDate, type LocalDate } from "@/domain/dates";
 import { formatMoney } from "@/domain/money";
-import { getResetDate, isMultiYear, type PerkPeriod } from "@/domain/perk-periods";
+import {
+  getDefaultClaimAmount,
+  getResetDate,
+  isMultiYear,
+  type PerkPeriod,
+} from "@/domain/perk-periods";
 import { type CatalogPerk } from "@/domain/schemas/catalog";
-import { formatPerkTerms } from "@/shared/perks/perk-labels";
+import { joinPhrases } from "@/shared/layout/phrases";
+import { formatFrequencyTitle, formatPerkTerms } from "@/shared/perks/perk-labels";
 
 import { type GroupedPerk } from "./perk-groups";
 
-const NO_BREAK_SPACE = "\u00A0";
-
-function joinPhrases(phrases: readonly (string | undefined)[]): string {
-  return phrases.filter(Boolean).join(" · ");
+/** Returns whether the row's claim button or check mark shows the full amount of `period`. */
+function isAmountOnButton(period: PerkPeriod): boolean {
+  return period.isOpen
+    ? period.card.isEditable && getDefaultClaimAmount(period) === period.amount
+    : period.claimed === period.amount;
 }
 
 function describeBalance(period: PerkPeriod): string {
   const { terms } = period.perk;
+  if (!terms.certificate && isAmountOnButton(period)) {
+    return formatFrequencyTitle(terms);
+  }
   const fullTerms = formatPerkTerms(terms, period.amount);
   if (!period.isOpen || period.claimed === 0) {
     return fullTerms;
@@ -33,23 +43,21 @@ function describeReset(period: PerkPeriod, today: LocalDate): string | undefined
   return `resets ${formatDate(resetDate, "MMM d")}`;
 }
 
-/** Formats "$10 monthly · resets Oct 1", or "$4 left of $10 monthly · …" once partly used. */
+/** Formats "Monthly, resets Oct 1", or "$4 left of $10 monthly, resets Oct 1" once partly used. */
 export function describePeriod(period: PerkPeriod, today: LocalDate): string {
-  return joinPhrases([
+  return joinPhrases(
     describeBalance(period),
-    describeReset(period, today)?.replaceAll(" ", NO_BREAK_SPACE),
-    period.perk.trackingMode === "auto" ? "automatic" : undefined,
-  ]);
+    period.perk.trackingMode === "auto" && "automatic",
+    describeReset(period, today),
+  );
 }
 
 function describeCondition({ spendRequirement, eligibility }: CatalogPerk): string {
-  return joinPhrases([
-    spendRequirement ? `After you spend ${formatMoney(spendRequirement)}` : undefined,
-    eligibility,
-  ]);
+  const spendText = spendRequirement && `After you spend ${formatMoney(spendRequirement)}`;
+  return [spendText, eligibility].filter(Boolean).join("\n");
 }
 
-/** Says why a perk cannot be claimed today. Empty if its group's title says it all. */
+/** Returns why a perk cannot be claimed on `today`, or "" if its group's title is the reason. */
 export function describeInactiveReason({ perk, groupKey }: GroupedPerk, today: LocalDate): string {
   const { startsOn = today, endsOn = today } = perk.terms;
   if (endsOn < today) {

@@ -34,7 +34,7 @@ export function CardDetailScreen({ route }: StackScreenProps<"CardDetail">): Rea
         onAddCredit={() => setOpenSheet("custom-perk")}
       />
       {openSheet === "options" && <CardOptionsSheet card={card} onClose={closeSheet} />}
-      {openSheet === "custom-perk" && <CustomPerkSheet userCardId={card.id} onClose={closeSheet} />}
+      {openSheet === "custom-perk" && <CustomPerkSheet card={card} onClose={closeSheet} />}
     </Screen>
   );
 }

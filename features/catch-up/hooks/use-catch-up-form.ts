@@ -7,15 +7,12 @@ import { REWARD_CURRENCIES } from "@/catalog/catalog";
 import { useToday, useWallet, useWalletStore } from "@/core/store/hooks";
 import { type WalletStore } from "@/core/store/wallet-store";
 import { completeCatchUp, undoClaim } from "@/domain/actions/claims";
-import { setEnrolled } from "@/domain/actions/perks";
-import { needsEnrollment, type HeldCard, type HeldPerk } from "@/domain/held-cards";
+import { type HeldCard } from "@/domain/held-cards";
 import { formatMoney, formatMoneyInput } from "@/domain/money";
 import { suggestCertificateValue } from "@/domain/point-values";
-import { formatList } from "@/domain/text";
 import { reportResult } from "@/shared/feedback/toast-store";
 import { useDiscardGuard } from "@/shared/forms/discard-guard";
-import { requestConfirmation } from "@/shared/overlays/confirmation";
-import { showClaimToast } from "@/shared/perks/use-claim";
+import { confirmEnrollment, showClaimToast } from "@/shared/perks/use-claim";
 
 import {
   catchUpSchema,
@@ -27,39 +24,11 @@ import {
   type PerkUse,
 } from "../model/catch-up-form";
 
-const MAX_NAMED_PERK_COUNT = 3;
-
 interface CatchUpForm {
   readonly control: Control<CatchUpValues>;
   readonly perks: readonly CatchUpPerk[];
   readonly uses: readonly PerkUse[];
   readonly submitForm: () => void;
-}
-
-/** Runs `proceed`, first asking once for all of `perks` that need enrollment. */
-function confirmEnrollments(
-  store: WalletStore,
-  perks: readonly HeldPerk[],
-  proceed: () => void,
-): void {
-  const unenrolledPerks = perks.filter(needsEnrollment);
-  if (unenrolledPerks.length === 0) {
-    proceed();
-    return;
-  }
-  const titles = unenrolledPerks.map(({ terms }) => terms.title);
-  requestConfirmation({
-    title: "Are you enrolled?",
-    message: `Your issuer only pays out ${formatList(titles, MAX_NAMED_PERK_COUNT)} after you enroll.`,
-    confirmLabel: "Yes, I’m enrolled",
-    cancelLabel: "Not yet",
-    onConfirm: () => {
-      for (const { key } of unenrolledPerks) {
-        store.getState().dispatch(setEnrolled, { ...key, enrolled: true });
-      }
-      proceed();
-    },
-  });
 }
 
 /** Records `uses` with one Undo toast for them all. Returns whether they were recorded. */
@@ -100,24 +69,24 @@ export function useCatchUpForm(card: HeldCard): CatchUpForm {
     },
   });
   const uses = listSelectedUses(perks, useWatch({ control, name: "entries" }));
-  const markSaved = useDiscardGuard(formState.isDirty);
+  const releaseDiscardGuard = useDiscardGuard(formState.isDirty);
   const isSavedRef = useRef(false);
 
   function saveUses(): void {
     if (!isSavedRef.current && recordUses(store, card.id, uses)) {
       isSavedRef.current = true;
-      markSaved();
+      releaseDiscardGuard();
       navigation.goBack();
     }
   }
 
-  const selectedPerks = card.perks.filter(({ key }) =>
-    uses.some(({ perkId }) => perkId === key.perkId),
-  );
+  const selectedPerks = card.perks
+    .filter(({ key }) => uses.some(({ perkId }) => perkId === key.perkId))
+    .map((perk) => ({ card, perk }));
   return {
     control,
     perks,
     uses,
-    submitForm: () => handleSubmit(() => confirmEnrollments(store, selectedPerks, saveUses))(),
+    submitForm: () => handleSubmit(() => confirmEnrollment(store, selectedPerks, saveUses))(),
   };
 }

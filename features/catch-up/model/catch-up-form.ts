@@ -40,15 +40,18 @@ export const catchUpSchema = z.object({ entries: z.array(entrySchema) });
 
 export type CatchUpValues = z.output<typeof catchUpSchema>;
 
-function formatPeriodLabel({ perk, start, end }: PerkPeriod): string {
+/** Formats "Feb", "Jan–Jun" or, for a range that ended before the year of `today`, "Jul–Dec 2026". */
+function formatPeriodLabel({ perk, start, end }: PerkPeriod, today: LocalDate): string {
   const startMonth = formatDate(start, "MMM");
-  return perk.terms.period === "monthly" || start.slice(0, 7) === end.slice(0, 7)
-    ? startMonth
-    : `${startMonth}–${formatDate(end, "MMM")}`;
+  if (perk.terms.period === "monthly" || start.slice(0, 7) === end.slice(0, 7)) {
+    return startMonth;
+  }
+  const isThisYear = end.slice(0, 4) === today.slice(0, 4);
+  return `${startMonth}–${formatDate(end, isThisYear ? "MMM" : "MMM yyyy")}`;
 }
 
-function listPeriodOptions(period: PerkPeriod): PeriodOption[] {
-  const label = formatPeriodLabel(period);
+function listPeriodOptions(period: PerkPeriod, today: LocalDate): PeriodOption[] {
+  const label = formatPeriodLabel(period, today);
   if (period.remainingUseCount <= 1) {
     return [{ key: period.end, label, period }];
   }
@@ -61,7 +64,10 @@ function listPeriodOptions(period: PerkPeriod): PeriodOption[] {
 
 export function listCatchUpPerks(card: HeldCard, today: LocalDate): CatchUpPerk[] {
   return [...groupBy(listCatchUpPeriods(card, today), ({ perk }) => perk)].map(
-    ([perk, periods]) => ({ perk, options: periods.flatMap(listPeriodOptions) }),
+    ([perk, periods]) => ({
+      perk,
+      options: periods.flatMap((period) => listPeriodOptions(period, today)),
+    }),
   );
 }
 

@@ -124,6 +124,26 @@ describe("catching up", () => {
     expect((await readStoredWallet(services)).perkStates).toMatchObject([{ enrolled: true }]);
   });
 
+  it("asks one enrollment question for several credits", async () => {
+    const perks = [
+      createPerk({ requiresEnrollment: true }),
+      createPerk({ id: "gym", title: "Gym credit", requiresEnrollment: true }),
+    ];
+    await openCatchUp(createTestWallet({ perks, addedOn: TODAY }));
+    await pressControl("checkbox", "Feb, Gym credit");
+    await logPeriod("Feb");
+    expect(
+      screen.getByText(
+        "Dining credit and Gym credit only pay out after you enroll with Test Bank.",
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it("labels a range of last year with its year", async () => {
+    await openCatchUp(createNewWallet({ period: "annual" }, { anniversaryMonth: 11 }));
+    expect(screen.getByRole("checkbox", { name: "Jan–Dec 2026, Dining credit" })).toBeOnTheScreen();
+  });
+
   it("asks before discarding a selection", async () => {
     await openCatchUp();
     await pressControl("checkbox", "Feb, Dining credit");

@@ -12,6 +12,7 @@ import { LabelFields } from "@/shared/card-form/label-fields";
 import { OwnerField } from "@/shared/card-form/owner-field";
 import { ProductFields } from "@/shared/card-form/product-fields";
 import { CardThumbnail } from "@/shared/cards/card-face";
+import { MissingCardScreen } from "@/shared/cards/missing-card-screen";
 import { ListGroup, ListRow } from "@/shared/components/list";
 
 import { useEditCardForm } from "../hooks/use-edit-card-form";
@@ -41,7 +42,7 @@ function EditCardForm({ card }: { readonly card: HeldCard }): ReactElement {
   );
 }
 
-export function EditCardScreen({ route }: StackScreenProps<"EditCard">): ReactElement | null {
+export function EditCardScreen({ route }: StackScreenProps<"EditCard">): ReactElement {
   const card = findHeldCard(useWallet(), route.params.userCardId);
-  return card ? <EditCardForm card={card} /> : null;
+  return card ? <EditCardForm card={card} /> : <MissingCardScreen />;
 }

@@ -2,8 +2,8 @@ import { useMemo, useState, type ReactElement } from "react";
 
 import { useWallet } from "@/core/store/hooks";
 import { listPerkHistory } from "@/domain/credit-lists";
+import { type CardPerk } from "@/domain/held-cards";
 import { formatCount } from "@/domain/money";
-import { type PerkKey } from "@/domain/wallet";
 import { TextButton } from "@/shared/components/button";
 import { ListGroup, SectionHeader } from "@/shared/components/list";
 import { Column } from "@/shared/components/stack";
@@ -14,14 +14,10 @@ import { HistoryRow, UndoableHistoryRow } from "./history-row";
 const INITIAL_ROW_COUNT = 3;
 const PAGE_SIZE = 20;
 
-interface ClaimHistoryProps {
-  readonly perkKey: PerkKey;
-  readonly isEditable: boolean;
-}
-
-export function ClaimHistory({ perkKey, isEditable }: ClaimHistoryProps): ReactElement {
+export function ClaimHistory({ card, perk }: CardPerk): ReactElement {
+  const { isEditable } = card;
   const wallet = useWallet();
-  const claims = useMemo(() => listPerkHistory(wallet, perkKey), [wallet, perkKey]);
+  const claims = useMemo(() => listPerkHistory(wallet, perk.key), [wallet, perk.key]);
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const visibleClaims = claims.slice(0, rowCount);
   if (claims.length === 0) {
@@ -30,7 +26,11 @@ export function ClaimHistory({ perkKey, isEditable }: ClaimHistoryProps): ReactE
         <Text role="heading" variant="heading">
           History
         </Text>
-        <Text variant="caption">Your claims will show up here.</Text>
+        <Text variant="caption">
+          {isEditable && !perk.terms.isRetired
+            ? "Your claims will show up here."
+            : "Nothing was claimed."}
+        </Text>
       </Column>
     );
   }

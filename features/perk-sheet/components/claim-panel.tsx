@@ -52,7 +52,7 @@ function ClaimFields({ period, form }: ClaimPanelProps): ReactElement {
       )}
       {certificate && (
         <Text variant="control" marginBottom={-6}>
-          {certificate.points ? "What are the points worth to you?" : "What was it worth to you?"}
+          {certificate.points ? "What are they worth to you?" : "What was it worth to you?"}
         </Text>
       )}
       <Row gap={8} flexWrap="wrap" alignItems="flex-start">

@@ -40,11 +40,16 @@ describe("the reminder offset", () => {
     expect(screen.getByText("7 days before · Apr 23")).toBeOnTheScreen();
   });
 
-  it("hides the sheet for the Paywall and brings it back with its typed amount", async () => {
+  it("hides the sheet while the Paywall is open", async () => {
+    await renderPerkSheet();
+    await pressButton(/^Remind me/);
+    expect(screen.queryByLabelText("Amount")).toBeNull();
+  });
+
+  it("keeps the typed amount after the Paywall closes", async () => {
     await renderPerkSheet();
     await enterText("Amount", "6");
     await pressButton(/^Remind me/);
-    expect(screen.queryByLabelText("Amount")).toBeNull();
     await pressAndroidBack();
     expect(screen.getByLabelText("Amount")).toHaveDisplayValue("6");
   });

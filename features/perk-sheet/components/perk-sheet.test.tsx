@@ -45,12 +45,18 @@ async function selectClaimDate(name) {
 }
 
 describe("claiming", () => {
-  it("leaves $4 of $10 after a $6 claim and adds it to the month", async () => {
+  it("leaves $4 of $10 after a $6 claim", async () => {
+    await renderPerkSheet();
+    await enterText("Amount", "6");
+    await pressButton("Claim $6");
+    expect(screen.getByText("$4 left of $10")).toBeOnTheScreen();
+  });
+
+  it("adds a $6 claim to the Wallet's month total", async () => {
     await renderApp({ wallet: createTestWallet() });
     await pressButton(/^Dining credit/);
     await enterText("Amount", "6");
     await pressButton("Claim $6");
-    expect(screen.getByText("$4 left of $10")).toBeOnTheScreen();
     await pressButton("Close Dining credit");
     expect(screen.getByLabelText("Month: $6 claimed, $4 left")).toBeOnTheScreen();
   });
@@ -148,11 +154,19 @@ describe("the claim date", () => {
 });
 
 describe("the history", () => {
-  it("restores the balance and marks a claim that is undone by a tap", async () => {
+  async function undoSixDollarClaim() {
     await renderPerkSheet(addClaims(createTestWallet(), SIX_DOLLAR_CLAIM));
     await pressButton("Undo $6 claimed Apr 10");
     await pressButton("Undo claim");
+  }
+
+  it("restores the balance after an undo", async () => {
+    await undoSixDollarClaim();
     expect(screen.getByText("$10 left of $10")).toBeOnTheScreen();
+  });
+
+  it("marks an undone claim", async () => {
+    await undoSixDollarClaim();
     expect(screen.getByText("Undone")).toBeOnTheScreen();
   });
 
@@ -225,6 +239,13 @@ describe("closing", () => {
     await renderPerkSheet();
     await enterText("Amount", "6");
     await pressAndroidBack();
+    expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
+  });
+
+  it("asks before a tapped reminder discards a typed amount", async () => {
+    const { reminderScheduler } = await renderPerkSheet();
+    await enterText("Amount", "6");
+    await act(async () => reminderScheduler.tapNotification({ kind: "credits" }));
     expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
   });
 

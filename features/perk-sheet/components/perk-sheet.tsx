@@ -4,6 +4,7 @@ import { closePerkSheet } from "@/core/navigation/perk-sheet-store";
 import { type LocalDate } from "@/domain/dates";
 import { type CardPerk } from "@/domain/held-cards";
 import { confirmDiscard } from "@/shared/forms/discard-guard";
+import { unsavedSheetFlag } from "@/shared/forms/form-sheet";
 import { Sheet } from "@/shared/overlays/sheet";
 import { CustomPerkSheet } from "@/shared/perks/custom-perk-sheet";
 import { PerkIcon } from "@/shared/perks/perk-icon";
@@ -31,6 +32,7 @@ export function PerkSheet({
   isVisible,
 }: PerkSheetProps): ReactElement | null {
   const form = useClaimForm({ card, perk }, initialDate);
+  unsavedSheetFlag.useHold(form.isDirty);
   const [option, setOption] = useState<PerkOption>();
   const closeOption = (): void => setOption(undefined);
   const { terms } = perk;
@@ -51,15 +53,13 @@ export function PerkSheet({
         <UsageNotes terms={terms} />
         <ClaimSection card={card} perk={perk} form={form} />
         {hasOptions && <TrackingOptions perk={perk} onSelect={setOption} />}
-        <ClaimHistory perkKey={perk.key} isEditable={card.isEditable} />
+        <ClaimHistory card={card} perk={perk} />
         {hasOptions && <TermsOptions perk={perk} onSelect={setOption} />}
       </Sheet>
       {option === "reminder" && <PerkReminderSheet perk={perk} onClose={closeOption} />}
       {option === "tracking" && <TrackingSheet card={card} perk={perk} onClose={closeOption} />}
       {option === "correction" && <CorrectionSheet card={card} perk={perk} onClose={closeOption} />}
-      {option === "custom" && (
-        <CustomPerkSheet userCardId={card.id} perk={perk} onClose={closeOption} />
-      )}
+      {option === "custom" && <CustomPerkSheet card={card} perk={perk} onClose={closeOption} />}
     </>
   );
 }

@@ -39,7 +39,7 @@ const MODE_OPTIONS: Option<TrackingMode>[] = [
     value: "ignored",
     icon: "eye-off-outline",
     label: "Ignore it",
-    description: "No reminders, and it’s never missed.",
+    description: "No reminders, and not counted as missed.",
   },
 ];
 
@@ -55,7 +55,7 @@ export function formatTrackingMode({ trackingMode, state }: HeldPerk): string {
   if (trackingMode === "auto" && state.autoClaim) {
     return `${formatMoney(state.autoClaim.amount)} automatically`;
   }
-  return trackingMode === "ignored" ? "Ignored" : MANUAL_LABEL;
+  return trackingMode === "ignored" ? "Not tracked" : MANUAL_LABEL;
 }
 
 function toTrackingForm(wallet: Wallet, cardPerk: CardPerk): TrackingFormInput {

@@ -4,24 +4,26 @@ import { Column, Row } from "@/shared/components/stack";
 import { useWidthClass } from "@/shared/layout/width-class";
 
 interface FieldPairProps {
-  readonly wide: ReactNode;
-  readonly narrow: ReactNode;
+  readonly first: ReactNode;
+  readonly second: ReactNode;
+  /** Splits the width 3:2 instead of evenly. */
+  readonly isFirstWider?: boolean;
 }
 
 /** Two fields side by side, or one above the other when their labels would wrap. */
-export function FieldPair({ wide, narrow }: FieldPairProps): ReactElement {
+export function FieldPair({ first, second, isFirstWider }: FieldPairProps): ReactElement {
   if (useWidthClass() === "stacked") {
     return (
       <Column gap={18}>
-        {wide}
-        {narrow}
+        {first}
+        {second}
       </Column>
     );
   }
   return (
     <Row gap={10} alignItems="flex-start">
-      <Column flex={3}>{wide}</Column>
-      {narrow && <Column flex={2}>{narrow}</Column>}
+      <Column flex={isFirstWider ? 3 : 2}>{first}</Column>
+      {second && <Column flex={2}>{second}</Column>}
     </Row>
   );
 }
