@@ -1,14 +1,6 @@
 import { pressButton } from "../preview";
 import { captureState } from "./capture";
-
-function openCard(page, label) {
-  return pressButton(page, new RegExp(`^${label}.* captured of`));
-}
-
-async function scrollDown(page, distance) {
-  await page.mouse.move(160, 400);
-  await page.mouse.wheel(0, distance);
-}
+import { openCard, scrollDown } from "./card-steps";
 
 async function openScrolledCard(page, label, distance) {
   await openCard(page, label);

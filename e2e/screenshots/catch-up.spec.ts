@@ -1,17 +1,17 @@
 import { enterText, pressButton, pressControl } from "../preview";
 import { captureState } from "./capture";
+import { openCard, scrollDown } from "./card-steps";
 
 async function openNewCard(page) {
   await pressButton(page, "Amex Gold");
   await pressButton(page, "Add card");
-  await pressButton(page, /^Amex Gold, .* captured of/);
+  await openCard(page, "Amex Gold");
 }
 
 captureState("catch-up-offer", { scenario: "empty", isDense: true }, async (page) => {
   await openNewCard(page);
   await page.getByRole("button", { name: "Add a credit" }).waitFor();
-  await page.mouse.move(160, 300);
-  await page.mouse.wheel(0, 330);
+  await scrollDown(page, 330);
 });
 captureState("catch-up", { scenario: "empty", isDense: true }, async (page) => {
   await openNewCard(page);
@@ -24,12 +24,12 @@ captureState("catch-up-award", { scenario: "empty" }, async (page) => {
   await pressButton(page, "Anniversary month, Not set");
   await pressControl(page, "radio", "November");
   await pressButton(page, "Add card");
-  await pressButton(page, /^Amex Gold, .* captured of/);
+  await openCard(page, "Amex Gold");
   await pressButton(page, "Add a credit");
   await pressControl(page, "radio", "Free night or award");
   await enterText(page, "Name", "Free night");
   await pressButton(page, "Add credit");
   await pressButton(page, "Catch up");
-  await pressControl(page, "checkbox", "Jan–Dec, Free night");
+  await pressControl(page, "checkbox", "Jan–Dec 2026, Free night");
   await pressButton(page, "Log credits");
 });

@@ -1,23 +1,23 @@
 import { enterText, pressButton, pressControl } from "../preview";
 import { captureState } from "./capture";
+import { openCard, scrollDown } from "./card-steps";
 
-async function openEditCard(page, rowName) {
-  await page.mouse.move(160, 300);
-  await page.mouse.wheel(0, 500);
-  await pressButton(page, rowName);
+async function openEditCard(page, label) {
+  await scrollDown(page, 500);
+  await openCard(page, label);
   await pressButton(page, "Card options");
   await pressButton(page, "Edit card");
 }
 
 captureState("edit-card", { scenario: "free", isDense: true }, (page) =>
-  openEditCard(page, /^Amex Platinum, .* captured/),
+  openEditCard(page, "Amex Platinum"),
 );
 captureState("edit-card-fee", { scenario: "household" }, async (page) => {
-  await openEditCard(page, /^Sapphire Reserve, .* captured/);
+  await openEditCard(page, "Sapphire Reserve");
   await enterText(page, "Annual fee", "595");
   await pressControl(page, "radio", "This fee year only");
 });
 captureState("edit-card-long-text", { scenario: "long-text", isDense: true }, async (page) => {
-  await openEditCard(page, /^The heavy metal card.* captured/);
+  await openEditCard(page, "The heavy metal card");
   await enterText(page, "Annual fee", "10,999.99");
 });

@@ -1,18 +1,16 @@
-import { enterText, pressButton, pressControl } from "../preview";
-import { waitForSheet } from "../sheets";
-import { captureState } from "./capture";
+import { closeCard } from "@/domain/actions/cards";
+import { addClaims, applyAction, createPerk, createTestWallet } from "@/test/wallets";
 
-async function openCard(page, label) {
-  await pressButton(page, new RegExp(`^${label}.* captured of`));
-  await page.getByRole("button", { name: "Card options" }).waitFor();
-}
+import { enterText, pressButton, pressControl } from "../preview";
+import { captureState } from "./capture";
+import { openCard, openSheet } from "./card-steps";
+import { openStoredWallet } from "./stored-wallet";
 
 /** Returns the step that opens a perk from Card Detail and then presses `buttonName`, if given. */
 function openPerk(cardLabel, title, buttonName) {
   return async (page) => {
     await openCard(page, cardLabel);
-    await pressButton(page, new RegExp(`^${title}`));
-    await waitForSheet(page, title);
+    await openSheet(page, new RegExp(`^${title}`), title);
     if (buttonName) {
       await pressButton(page, buttonName);
     }
@@ -32,8 +30,8 @@ captureState("perk-sheet-error", FREE, async (page) => {
 captureState("perk-sheet-claimed", FREE, openPerk("Amex Gold", "Dining", /^Claim \$\d+$/));
 captureState("perk-sheet-date", FREE, openPerk("Amex Gold", "Dining", /^Claim date/));
 captureState("perk-sheet-tracking", FREE_DENSE, async (page) => {
-  await openPerk("Amex Gold", "Dining", /^Tracking/)(page);
-  await waitForSheet(page, "Tracking");
+  await openPerk("Amex Gold", "Dining")(page);
+  await openSheet(page, /^Tracking/, "Tracking");
   await pressControl(page, "radio", "Claim it automatically");
 });
 captureState("perk-sheet-correction", FREE, openPerk("Amex Gold", "Dining", "Edit credit"));
@@ -58,4 +56,44 @@ captureState(
   "custom-perk-edit",
   { scenario: "long-text" },
   openPerk("The heavy", "Reimbursement", "Edit credit"),
+);
+
+function createWalletWithPerk(overrides) {
+  return createTestWallet({
+    perks: [createPerk(overrides)],
+    settings: { lastRecapMonth: "2027-09" },
+  });
+}
+
+/** Captures the only perk of `wallet`, first expanding the section `sectionName`, if given. */
+function captureStoredPerk(name, wallet, sectionName) {
+  captureState(name, { scenario: "empty" }, async (page) => {
+    await openStoredWallet(page, wallet);
+    await openCard(page, "Test Card");
+    if (sectionName) {
+      await pressButton(page, sectionName);
+    }
+    await openSheet(page, /^Dining credit/, "Dining credit");
+  });
+}
+
+const MARCH_CLAIM = { amount: 1000, claimedOn: "2027-03-10" };
+
+captureStoredPerk("perk-sheet-not-started", createWalletWithPerk({ startsOn: "2027-11-01" }));
+captureStoredPerk(
+  "perk-sheet-ended",
+  addClaims(createWalletWithPerk({ endsOn: "2027-06-30" }), MARCH_CLAIM),
+  /^No longer offered/,
+);
+captureStoredPerk(
+  "perk-sheet-retired",
+  createWalletWithPerk({ isRetired: true }),
+  /^No longer offered/,
+);
+captureStoredPerk(
+  "perk-sheet-closed",
+  applyAction(addClaims(createWalletWithPerk(), MARCH_CLAIM), closeCard, {
+    userCardId: "card-1",
+    today: "2027-08-15",
+  }),
 );

@@ -1,5 +1,6 @@
 import { enterText, pressButton, pressControl } from "../preview";
 import { captureState } from "./capture";
+import { openCard, openSheet, scrollDown } from "./card-steps";
 
 async function openSettingsPage(page, name) {
   await pressControl(page, "tab", "Settings");
@@ -41,20 +42,19 @@ captureState("signup-bonuses-errors", { scenario: "long-text" }, async (page) =>
   await pressButton(page, "Save bonus");
 });
 
-async function openCardSection(page, cardName, heading) {
-  await pressControl(page, "tab", "Which card");
-  await enterText(page, "Store (optional)", "Walgreens");
-  await pressButton(page, cardName);
+async function openCardSection(page, label, heading) {
+  await scrollDown(page, 700);
+  await openCard(page, label);
   await page
     .getByRole("heading", { name: heading })
     .evaluate((element) => element.scrollIntoView({ block: "center" }));
 }
 
 captureState("card-bonus", { scenario: "household" }, (page) =>
-  openCardSection(page, /^Venture X/, "Sign-up bonus"),
+  openCardSection(page, "Venture X", "Sign-up bonus"),
 );
 captureState("card-rate-selection", { scenario: "household" }, async (page) => {
-  await openCardSection(page, /^Freedom Flex/, "What it earns");
-  await pressButton(page, /^Rotating 5x categories/);
+  await openCardSection(page, "Freedom Flex", "What it earns");
+  await openSheet(page, /^Rotating/, "Rotating 5x categories");
   await pressControl(page, "checkbox", "Gas");
 });
