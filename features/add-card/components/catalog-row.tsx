@@ -47,7 +47,7 @@ export function CatalogRow({ product, isHeld, onPress }: CatalogRowProps): React
       <Row minHeight={62} gap={12} paddingHorizontal={14} paddingVertical={10}>
         <CardThumbnail faceColor={product.faceColor} />
         <Row flex={1} columnGap={8} rowGap={4} flexWrap="wrap">
-          <Column flex={1} minWidth={isStacked ? "100%" : 0}>
+          <Column flexGrow={1} flexShrink={1} flexBasis={isStacked ? "100%" : 0}>
             <Text variant="label">{product.name}</Text>
             <Text variant="caption">{description}</Text>
           </Column>

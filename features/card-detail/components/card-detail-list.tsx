@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from "react";
 
-import { useToday } from "@/core/store/hooks";
 import { isPerkTracked, needsEnrollment } from "@/domain/held-cards";
 import { type CardSummary } from "@/domain/wallet-summary";
 import { BonusSection } from "@/shared/bonuses/bonus-section";
@@ -8,8 +7,8 @@ import { BenefitsSection } from "@/shared/cards/benefits-section";
 import { Column } from "@/shared/components/stack";
 import { EarnRatesSection } from "@/shared/earn-rates/earn-rates-section";
 import { GroupedList } from "@/shared/layout/grouped-list";
-import { CreditRow } from "@/shared/perks/credit-row";
 
+import { ActivePerkRow } from "./active-perk-row";
 import { CapturedFace } from "./captured-face";
 import { CatchUpOffer } from "./catch-up-offer";
 import { EnrollmentRow } from "./enrollment-row";
@@ -19,7 +18,6 @@ import { PerkSectionHeader } from "./perk-section-header";
 import { StatusBanner } from "./status-banner";
 import { usePerkSections } from "../hooks/use-perk-sections";
 import { type GroupedPerk } from "../model/perk-groups";
-import { describePeriod } from "../model/perk-text";
 
 interface CardDetailListProps {
   readonly summary: CardSummary;
@@ -28,7 +26,6 @@ interface CardDetailListProps {
 
 export function CardDetailList({ summary, onAddCredit }: CardDetailListProps): ReactElement {
   const { card, perks } = summary;
-  const today = useToday();
   const sections = usePerkSections(perks);
   // These perks keep their switch after it is turned on, so that an accidental tap can be reversed.
   const [initiallyUnenrolledIds] = useState(
@@ -42,7 +39,7 @@ export function CardDetailList({ summary, onAddCredit }: CardDetailListProps): R
     }
     return (
       <>
-        <CreditRow period={period} subtitle={describePeriod(period, today)} />
+        <ActivePerkRow period={period} />
         {(needsEnrollment(perk) || (perk.state.enrolled && initiallyUnenrolledIds.has(id))) && (
           <EnrollmentRow card={card} perk={perk} />
         )}
