@@ -1,4 +1,4 @@
-import { type ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 
 import { TONE_COLORS, type Tone } from "@/shared/theme/tones";
 
@@ -12,7 +12,7 @@ interface BadgeProps {
   readonly icon?: IconName;
 }
 
-export function Badge({ label, tone, icon }: BadgeProps): ReactElement {
+export const Badge = memo(function Badge({ label, tone, icon }: BadgeProps): ReactElement {
   const { color, tint } = TONE_COLORS[tone];
   return (
     <Row
@@ -29,4 +29,4 @@ export function Badge({ label, tone, icon }: BadgeProps): ReactElement {
       </Text>
     </Row>
   );
-}
+});

@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
-import { type ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 
 import { type ColorName } from "@/config/design-tokens";
 import { useColor } from "@/shared/theme/use-color";
@@ -15,9 +15,13 @@ interface IconProps {
 }
 
 /** A decorative glyph. The control or text beside it carries the meaning. */
-export function Icon({ name, size = 20, color = "text" }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  color = "text",
+}: IconProps): ReactElement {
   return <MaterialCommunityIcons aria-hidden name={name} size={size} color={useColor(color)} />;
-}
+});
 
 interface IconTileProps {
   readonly name: IconName;
@@ -25,7 +29,7 @@ interface IconTileProps {
   readonly hexColor?: string;
 }
 
-export function IconTile({ name, hexColor }: IconTileProps): ReactElement {
+export const IconTile = memo(function IconTile({ name, hexColor }: IconTileProps): ReactElement {
   const primaryColor = useColor("primary");
   return (
     <Column
@@ -39,4 +43,4 @@ export function IconTile({ name, hexColor }: IconTileProps): ReactElement {
       <MaterialCommunityIcons aria-hidden name={name} size={22} color={hexColor ?? primaryColor} />
     </Column>
   );
-}
+});

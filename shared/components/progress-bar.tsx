@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from "react";
+import { memo, useEffect, type ReactElement } from "react";
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -23,7 +23,7 @@ interface ProgressBarProps {
 }
 
 /** Hidden from screen readers: the figures that it draws are always beside it as text. */
-export function ProgressBar({
+export const ProgressBar = memo(function ProgressBar({
   value,
   max,
   color = "primary",
@@ -47,4 +47,4 @@ export function ProgressBar({
       <Animated.View style={[{ height, borderRadius: height, backgroundColor }, widthStyle]} />
     </Column>
   );
-}
+});

@@ -1,9 +1,10 @@
 import { FlashList, useFlashListContext } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode } from "react";
-import { View, type ViewProps } from "react-native";
+import { StyleSheet, View, type ViewProps } from "react-native";
 
-import { RADII } from "@/config/design-tokens";
+import { GUTTER, RADII } from "@/config/design-tokens";
 import { Column } from "@/shared/components/stack";
+import { useColor } from "@/shared/theme/use-color";
 
 import { useScrollPaddingBottom } from "./insets";
 
@@ -33,32 +34,6 @@ type Cell<Item, Section> =
       readonly isLast: boolean;
     };
 
-interface CellFrameProps {
-  readonly isFirst: boolean;
-  readonly isLast: boolean;
-  readonly children: ReactNode;
-}
-
-function CellFrame({ isFirst, isLast, children }: CellFrameProps): ReactElement {
-  const topRadius = isFirst ? RADII.panel : 0;
-  const bottomRadius = isLast ? RADII.panel : 0;
-  return (
-    <Column
-      marginHorizontal="$gutter"
-      backgroundColor="$surface"
-      borderColor="$border"
-      borderWidth={1}
-      borderTopWidth={isFirst ? 1 : 0}
-      borderTopLeftRadius={topRadius}
-      borderTopRightRadius={topRadius}
-      borderBottomLeftRadius={bottomRadius}
-      borderBottomRightRadius={bottomRadius}
-    >
-      {children}
-    </Column>
-  );
-}
-
 /** Drops a layout event that arrives after its cell was removed, on which FlashList throws. */
 function CellContainer({
   index,
@@ -82,6 +57,7 @@ export function GroupedList<Item, Section extends ListSection<Item>>({
   empty,
 }: GroupedListProps<Item, Section>): ReactElement {
   const paddingBottom = useScrollPaddingBottom();
+  const rowColors = { backgroundColor: useColor("surface"), borderColor: useColor("border") };
   const cells = sections.flatMap((section): Cell<Item, Section>[] => [
     { type: "header", section },
     ...section.items.map((item, index) => ({
@@ -100,11 +76,18 @@ export function GroupedList<Item, Section extends ListSection<Item>>({
       }
       renderItem={({ item: cell }) =>
         cell.type === "header" ? (
-          <Column paddingHorizontal="$gutter">{renderSectionHeader(cell.section)}</Column>
+          <View style={styles.sectionHeader}>{renderSectionHeader(cell.section)}</View>
         ) : (
-          <CellFrame isFirst={cell.isFirst} isLast={cell.isLast}>
+          <View
+            style={[
+              styles.row,
+              rowColors,
+              cell.isFirst && styles.firstRow,
+              cell.isLast && styles.lastRow,
+            ]}
+          >
             {renderItem(cell.item)}
-          </CellFrame>
+          </View>
         )
       }
       CellRendererComponent={CellContainer}
@@ -121,3 +104,14 @@ export function GroupedList<Item, Section extends ListSection<Item>>({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  sectionHeader: { paddingHorizontal: GUTTER },
+  row: { marginHorizontal: GUTTER, borderWidth: 1, borderTopWidth: 0 },
+  firstRow: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADII.panel,
+    borderTopRightRadius: RADII.panel,
+  },
+  lastRow: { borderBottomLeftRadius: RADII.panel, borderBottomRightRadius: RADII.panel },
+});

@@ -1,5 +1,5 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { useId, type ReactElement } from "react";
+import { memo, useId, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import Svg, { Defs, RadialGradient, Rect, Stop } from "react-native-svg";
 
@@ -7,7 +7,7 @@ import { HERO_GLOW_COLOR } from "@/config/design-tokens";
 import { useColor } from "@/shared/theme/use-color";
 
 /** Fills its parent with the teal gradient. Wrap the content over it in `<Theme name="hero">`. */
-export function HeroBackground(): ReactElement {
+export const HeroBackground = memo(function HeroBackground(): ReactElement {
   const glowId = useId();
   const colors = [useColor("heroStart"), useColor("heroEnd")] as const;
   return (
@@ -28,4 +28,4 @@ export function HeroBackground(): ReactElement {
       </Svg>
     </LinearGradient>
   );
-}
+});

@@ -1,11 +1,10 @@
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useState } from "react";
 
 import { type CreditsView, type TabScreenProps } from "@/core/navigation/routes";
-import { useWallet } from "@/core/store/hooks";
-import { type CardPerk } from "@/domain/held-cards";
+import { useWalletState } from "@/core/store/hooks";
 import { type Person } from "@/domain/schemas/wallet";
 
-import { listMatchingPerks, NO_FILTERS, type CreditFilters } from "../model/credit-filters";
+import { NO_FILTERS, type CreditFilters } from "../model/credit-filters";
 
 interface CreditsScreenModel {
   readonly hasCards: boolean;
@@ -13,7 +12,6 @@ interface CreditsScreenModel {
   readonly persons: readonly Person[];
   readonly view: CreditsView;
   readonly filters: CreditFilters;
-  readonly matchingPerks: readonly CardPerk[];
   readonly setView: (view: CreditsView) => void;
   readonly updateFilters: (changes: Partial<CreditFilters>) => void;
 }
@@ -22,7 +20,9 @@ export function useCreditsScreen({
   route,
   navigation,
 }: TabScreenProps<"Credits">): CreditsScreenModel {
-  const wallet = useWallet();
+  // Not the whole wallet, so that a claim does not render the header and filters.
+  const allPersons = useWalletState(({ wallet }) => wallet.persons);
+  const userCards = useWalletState(({ wallet }) => wallet.userCards);
   const requestedView = route.params?.view;
   const [view, setView] = useState(requestedView ?? "open");
   const [filters, setFilters] = useState(NO_FILTERS);
@@ -43,20 +43,17 @@ export function useCreditsScreen({
     }
   }, [navigation, requestedView]);
 
-  const owners = wallet.persons.filter(({ id }) =>
-    wallet.userCards.some(({ ownerId }) => ownerId === id),
-  );
+  const owners = allPersons.filter(({ id }) => userCards.some(({ ownerId }) => ownerId === id));
   const persons = owners.length > 1 ? owners : [];
   if (filters.personId && !persons.some(({ id }) => id === filters.personId)) {
     setFilters((current) => ({ ...current, personId: null }));
   }
 
   return {
-    hasCards: wallet.userCards.length > 0,
+    hasCards: userCards.length > 0,
     persons,
     view,
     filters,
-    matchingPerks: useMemo(() => listMatchingPerks(wallet, filters), [wallet, filters]),
     setView,
     updateFilters: (changes) => setFilters((current) => ({ ...current, ...changes })),
   };

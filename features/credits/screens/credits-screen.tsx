@@ -1,4 +1,4 @@
-import { type ComponentType, type ReactElement } from "react";
+import { type ReactElement } from "react";
 
 import { type CreditsView, type TabScreenProps } from "@/core/navigation/routes";
 import { type Option } from "@/shared/components/option";
@@ -7,15 +7,12 @@ import { Column } from "@/shared/components/stack";
 import { TabHeader } from "@/shared/layout/headers";
 import { Screen, ScreenScroll } from "@/shared/layout/screen";
 
-import { ClaimedList } from "../components/claimed-list";
-import { NoCards, NoResults } from "../components/empty-states";
+import { NoCards } from "../components/empty-states";
 import { FilterChips } from "../components/filter-chips";
-import { type CreditListProps } from "../components/list-props";
-import { MissedList } from "../components/missed-list";
-import { OpenList } from "../components/open-list";
+import { FilteredList } from "../components/filtered-list";
 import { SearchHeader } from "../components/search-header";
 import { useCreditsScreen } from "../hooks/use-credits-screen";
-import { hasActiveFilter, NO_FILTERS } from "../model/credit-filters";
+import { NO_FILTERS } from "../model/credit-filters";
 
 const VIEW_OPTIONS: readonly Option<CreditsView>[] = [
   { value: "open", label: "To use" },
@@ -23,16 +20,8 @@ const VIEW_OPTIONS: readonly Option<CreditsView>[] = [
   { value: "missed", label: "Missed" },
 ];
 
-/** Each list computes its own rows, so the hidden views cost nothing. */
-const LISTS: Record<CreditsView, ComponentType<CreditListProps>> = {
-  open: OpenList,
-  claimed: ClaimedList,
-  missed: MissedList,
-};
-
 export function CreditsScreen(props: TabScreenProps<"Credits">): ReactElement {
-  const { hasCards, persons, view, filters, matchingPerks, setView, updateFilters } =
-    useCreditsScreen(props);
+  const { hasCards, persons, view, filters, setView, updateFilters } = useCreditsScreen(props);
   if (!hasCards) {
     return (
       <Screen>
@@ -43,7 +32,7 @@ export function CreditsScreen(props: TabScreenProps<"Credits">): ReactElement {
       </Screen>
     );
   }
-  const List = LISTS[view];
+
   return (
     <Screen>
       <SearchHeader query={filters.query} onChange={(query) => updateFilters({ query })} />
@@ -51,16 +40,11 @@ export function CreditsScreen(props: TabScreenProps<"Credits">): ReactElement {
         <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={setView} />
         <FilterChips persons={persons} filters={filters} onChange={updateFilters} />
       </Column>
-      <List
-        // A new key returns the list to its top. Typing keeps the key, so that rows are reused.
-        key={JSON.stringify([filters.personId, filters.category, filters.query === null])}
-        perks={matchingPerks}
-        noResults={
-          hasActiveFilter(filters) ? (
-            <NoResults onClear={() => updateFilters(NO_FILTERS)} />
-          ) : undefined
-        }
+      <FilteredList
+        view={view}
+        filters={filters}
         onViewChange={setView}
+        onClearFilters={() => updateFilters(NO_FILTERS)}
       />
     </Screen>
   );
