@@ -1,4 +1,4 @@
-import { addDays, getLaterDate, type LocalDate } from "./dates";
+import { addDays, getEarlierDate, getLaterDate, type LocalDate } from "./dates";
 import { getPaidFee } from "./fees";
 import { type HeldCard } from "./held-cards";
 import { type Cents } from "./money";
@@ -74,19 +74,26 @@ export function followListedFee(
   };
 }
 
-/** Returns the fee changes of `card`, with an issuer's pending one moved to the `edited` anniversary. */
+/**
+ * Re-dates the fee changes of `card` for the `edited` anniversary, so that each stays in a past,
+ * the current or a coming fee year.
+ */
 export function rescheduleFeeChanges(
   card: HeldCard,
   edited: Anniversary,
   today: LocalDate,
 ): UserCard["feeChanges"] {
   const anniversary = { ...card, ...edited };
-  const renewsOn = getRenewalDate(card, today);
-  if (getRenewalDate(anniversary, today) === renewsOn) {
+  const previousYear = getFeeYear(card, today);
+  const { start } = getFeeYear(anniversary, today);
+  if (start === previousYear.start) {
     return card.feeChanges;
   }
-  const changedOn = getNewFeeDate(anniversary, card.product, today);
-  return card.feeChanges?.map((change) =>
-    change.changedOn >= renewsOn ? { ...change, changedOn } : change,
-  );
+  function moveDate(date: LocalDate): LocalDate {
+    if (date > previousYear.end) {
+      return getNewFeeDate(anniversary, card.product, today);
+    }
+    return date < previousYear.start ? getEarlierDate(date, addDays(start, -1)) : today;
+  }
+  return card.feeChanges?.map((change) => ({ ...change, changedOn: moveDate(change.changedOn) }));
 }

@@ -89,6 +89,18 @@ describe("a fee change", () => {
     ).toEqual([6000, -9000]);
   });
 
+  it("for one year stays on one year when the anniversary moves", () => {
+    const waivedWallet = changeFee({ amount: 0, scope: "year" }, "2028-06-01");
+    const movedWallet = applyAction(waivedWallet, editCard, {
+      userCardId,
+      details: { anniversaryMonth: 7 },
+      today: "2028-08-01",
+    });
+    expect(
+      ["2028-06-30", "2028-08-01"].map((date) => summarizeFirstCard(movedWallet, date).fee),
+    ).toEqual([15_000, 0]);
+  });
+
   it("from this year on leaves earlier years at what was paid", () => {
     const raisedWallet = changeFee({ amount: 19_500, scope: "onward" }, "2028-06-01");
     expect(

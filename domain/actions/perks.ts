@@ -1,11 +1,11 @@
-import { getLaterDate } from "../dates";
+import { getLaterDate, type LocalDate } from "../dates";
 import { isPremium } from "../free-tier";
-import { isConditional } from "../held-cards";
+import { type CardPerk } from "../held-cards";
 import { type Cents } from "../money";
-import { isMultiYear } from "../perk-periods";
+import { isMultiYear, listPerkPeriods } from "../perk-periods";
 import { createFailure, mapResult, type Result } from "../result";
 import { type ResetBasis } from "../schemas/catalog";
-import { type PerkState } from "../schemas/wallet";
+import { type PerkState, type TrackingMode } from "../schemas/wallet";
 import { type ActionContext, type PerkKey, type Wallet } from "../wallet";
 import { applyAutoClaims } from "./auto-claims";
 import { checkPositiveAmount, requireEditablePerk } from "./guards";
@@ -34,6 +34,31 @@ export function setReminderOffset(
     : createFailure("premium-required", "Custom reminder timing needs Premium");
 }
 
+/** Returns whether a period of an ignored perk ended while it was locked or ignored. */
+function hasUntrackedPeriod({ card, perk }: CardPerk, today: LocalDate): boolean {
+  const range = { start: perk.state.ignoredOn ?? card.addedOn, end: today };
+  return (
+    perk.trackingMode === "ignored" &&
+    listPerkPeriods(card, perk, range).some(({ end }) => end < today)
+  );
+}
+
+function getTrackingChanges(
+  cardPerk: CardPerk,
+  trackingMode: TrackingMode,
+  today: LocalDate,
+): Partial<PerkState> {
+  const { ignoredOn = today, termsChangedOn } = cardPerk.perk.state;
+  if (trackingMode === "ignored") {
+    return { trackingMode, ignoredOn };
+  }
+  return {
+    trackingMode,
+    ignoredOn: undefined,
+    termsChangedOn: hasUntrackedPeriod(cardPerk, today) ? today : termsChangedOn,
+  };
+}
+
 export function setTrackingMode(
   wallet: Wallet,
   input: TrackingInput,
@@ -44,11 +69,7 @@ export function setTrackingMode(
     return found;
   }
   const { perk } = found.value;
-  const changes: Partial<PerkState> = { trackingMode: input.mode };
-  if (isConditional(perk.terms) && perk.trackingMode === "ignored") {
-    // The perk was locked until now, so its earlier periods were not missed.
-    changes.termsChangedOn = context.today;
-  }
+  const changes = getTrackingChanges(found.value, input.mode, context.today);
   if (input.mode !== "auto") {
     return patchPerkState(wallet, input, changes);
   }

@@ -72,6 +72,8 @@ export const perkStateSchema = z.object({
   enrolled: z.boolean(),
   reminderOffsetDays: reminderDaysSchema.nullable(),
   trackingMode: z.enum(["manual", "auto", "ignored"]).optional(),
+  /** Present while the user ignores the perk. */
+  ignoredOn: dateSchema.optional(),
   /** `nextOn` is the first date that automatic claiming has not yet handled. */
   autoClaim: z.object({ amount: moneySchema, nextOn: dateSchema }).optional(),
   amountOverride: moneySchema.optional(),

@@ -8,7 +8,7 @@ test("a new user buys Premium to track a partner's card", async ({ page }) => {
   await pressControl(page, "tab", "Settings");
   await pressButton(page, /^Household/);
   await pressButton(page, "Add a person");
-  await pressButton(page, "Buy Premium · $19.99");
+  await pressButton(page, "Buy Premium · $19.99/year");
 
   await enterText(page, "Name", "Sam");
   await pressButton(page, "Add to household");

@@ -1,7 +1,7 @@
 import { type WidgetTimelineEntry } from "expo-widgets";
 
 import { WIDGET_URL } from "@/core/services/widget-publisher";
-import { addDaysCached, getZonedInstant } from "@/domain/cached-dates";
+import { addDays, getZonedInstant } from "@/domain/dates";
 import { getWidgetContent, type WidgetContent } from "@/domain/widget-content";
 import { SNAPSHOT_LIFETIME_DAYS, type WidgetSnapshot } from "@/domain/widget-snapshot";
 
@@ -41,7 +41,7 @@ export function createWidgetTimeline(
   timeZone: string,
 ): WidgetTimelineEntry<TimelineProps>[] {
   return Array.from({ length: SNAPSHOT_LIFETIME_DAYS + 2 }, (_entry, dayIndex) => {
-    const date = addDaysCached(snapshot.createdOn, dayIndex);
+    const date = addDays(snapshot.createdOn, dayIndex);
     return {
       date: new Date(getZonedInstant(date, 0, timeZone)),
       props: createTimelineProps(getWidgetContent(snapshot, date)),

@@ -1,5 +1,5 @@
 import { FACE_GRADIENTS } from "@/config/design-tokens";
-import { formatMonthDay } from "@/domain/cached-dates";
+import { formatMonthDay } from "@/domain/dates";
 import { formatDaysLeft } from "@/domain/text";
 import {
   type EmptyContent,

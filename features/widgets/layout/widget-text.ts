@@ -1,4 +1,4 @@
-import { formatMonthDay } from "@/domain/cached-dates";
+import { formatMonthDay } from "@/domain/dates";
 import { formatMoney } from "@/domain/money";
 import { formatDaysLeft, formatQuantity } from "@/domain/text";
 import {

@@ -1,1 +1,0 @@
-export { addDays as addDaysCached, formatMonthDay, getZonedInstant } from "./dates";
