@@ -28,7 +28,7 @@ export const LIGHT_COLORS = {
   heroEnd: "#092B35",
 };
 
-export type Colors = typeof LIGHT_COLORS;
+type Colors = typeof LIGHT_COLORS;
 export type ColorName = keyof Colors;
 
 export const DARK_COLORS: Colors = {
@@ -99,6 +99,7 @@ export const FACE_GRADIENTS: Record<FaceColor, readonly [string, string]> = {
   black: ["#3A3F47", "#111316"],
 };
 
+/** Each weight is its own family, because Android does not select a loaded face by weight. */
 export const FONT_FAMILIES = {
   regular: "Inter_400Regular",
   semibold: "Inter_600SemiBold",

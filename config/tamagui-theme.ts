@@ -1,16 +1,13 @@
-import { createFont, createTamagui, createTokens } from "@tamagui/core";
+import { createTamagui, createTokens } from "@tamagui/core";
 
 import {
   DARK_COLORS,
-  FONT_FAMILIES,
   GUTTER,
   HERO_COLORS,
   LIGHT_COLORS,
   MIN_TARGET_SIZE,
   RADII,
 } from "./design-tokens";
-
-const size = { true: 15 };
 
 export const tamaguiConfig = createTamagui({
   tokens: createTokens({
@@ -25,16 +22,7 @@ export const tamaguiConfig = createTamagui({
     light_hero: { ...LIGHT_COLORS, ...HERO_COLORS },
     dark_hero: { ...DARK_COLORS, ...HERO_COLORS },
   },
-  // Each weight is its own family, because Android does not select a loaded face by weight.
-  fonts: {
-    regular: createFont({ family: FONT_FAMILIES.regular, size }),
-    semibold: createFont({ family: FONT_FAMILIES.semibold, size }),
-    bold: createFont({ family: FONT_FAMILIES.bold, size }),
-    mono: createFont({ family: FONT_FAMILIES.mono, size }),
-    serif: createFont({ family: FONT_FAMILIES.serif, size }),
-  },
   settings: {
-    defaultFont: "regular",
     styleCompat: "react-native",
     defaultPosition: "relative",
     disableSSR: true,

@@ -42,19 +42,20 @@ export function listMultiYearPeriods(wallet: Wallet, today: LocalDate): PerkPeri
   return listPeriodsOn(wallet, today).filter(({ perk }) => isMultiYear(perk));
 }
 
-/** Lists the periods that ended in `range` with something left, latest deadline first. `range` must end before today. */
+/** Lists the periods, used or not, that ended in `range` while their perk was tracked. */
+export function listEndedPeriods(wallet: Wallet, range: DateWindow): PerkPeriod[] {
+  return listTrackedPeriods(wallet, range).filter(
+    ({ card, perk, end }) =>
+      end <= range.end &&
+      end >= getLaterDate(card.addedOn, perk.state.termsChangedOn) &&
+      !wasClosedOn(card, end),
+  );
+}
+
+/** Lists the ended periods with something left, latest first. `range` must end before today. */
 export function listMissedPeriods(wallet: Wallet, range: DateWindow): PerkPeriod[] {
-  return listTrackedPerks(wallet)
-    .flatMap(({ card, perk }) => {
-      const trackedSince = getLaterDate(card.addedOn, perk.state.termsChangedOn);
-      return listPerkPeriods(card, perk, {
-        start: getLaterDate(range.start, trackedSince),
-        end: range.end,
-      });
-    })
-    .filter(
-      (period) => period.isOpen && period.end <= range.end && !wasClosedOn(period.card, period.end),
-    )
+  return listEndedPeriods(wallet, range)
+    .filter(({ isOpen }) => isOpen)
     .sort(
       (first, second) => compareDates(second.end, first.end) || second.remaining - first.remaining,
     );

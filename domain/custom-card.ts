@@ -1,4 +1,5 @@
 import { parseDecimalInput } from "./decimal-input";
+import { isBaseRate } from "./earn-rates";
 import { LIMITS } from "./limits";
 import { type Cents } from "./money";
 import { type Result } from "./result";
@@ -35,10 +36,6 @@ export function parseEarnRateInput(text: string): Result<number> {
       tooLarge: `The highest rate is ${LIMITS.earnRate}`,
     },
   });
-}
-
-function isBaseRate({ category, merchants }: EarnRate): boolean {
-  return category === "other" && !merchants;
 }
 
 export function getProductTerms(product: CatalogCard): ProductTerms {

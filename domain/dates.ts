@@ -82,3 +82,6 @@ export function formatShortDate(date: LocalDate, today: LocalDate): string {
 export function formatMonthName(date: LocalDate): string {
   return formatDate(date, "MMMM");
 }
+
+/** A deadline at most this many days away is shown as urgent. */
+export const URGENT_DAY_COUNT = 7;

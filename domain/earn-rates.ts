@@ -10,6 +10,10 @@ export function isPurchaseCategory(category: string): category is PurchaseCatego
   return PURCHASE_CATEGORIES.some((name) => name === category);
 }
 
+export function isBaseRate({ category, merchants }: EarnRate): boolean {
+  return category === "other" && !merchants?.length;
+}
+
 /** A `travel` rate also covers flights, hotels and car rental. */
 export function coversCategory(rateCategory: string, category: PurchaseCategory): boolean {
   return (

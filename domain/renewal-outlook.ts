@@ -16,6 +16,8 @@ export interface RenewalOutlook {
   readonly claimable: Cents;
   /** Whether captured plus `claimable` covers this fee year's fee. */
   readonly canCoverFee: boolean;
+  /** What is still missing from the fee after everything claimable, or 0. */
+  readonly shortfall: Cents;
   readonly hasUnusedCertificate: boolean;
   /** Whether a verdict short of Keep can still become Keep in this fee year. */
   readonly isVerdictProvisional: boolean;
@@ -29,7 +31,8 @@ export function getRenewalOutlook(summary: CardSummary, today: LocalDate): Renew
     .filter((perk) => isPerkTracked(card, perk))
     .flatMap((perk) => listPerkPeriods(card, perk, { start: today, end: feeYear.end }));
   const claimable = sumRemaining(periods);
-  const canCoverFee = summary.captured + claimable >= summary.fee;
+  const shortfall = Math.max(0, summary.fee - summary.captured - claimable);
+  const canCoverFee = shortfall === 0;
   const hasUnusedCertificate = periods.some((period) => period.remainingUseCount > 0);
   const renewsOn = getRenewalDate(card, feeYear.start);
   const lastYear = getFeeYearResult(card, getFeeYear(card, addDays(feeYear.start, -1)));
@@ -39,6 +42,7 @@ export function getRenewalOutlook(summary: CardSummary, today: LocalDate): Renew
     nextFee: getPaidFee(card, getFeeYear(card, renewsOn)),
     claimable,
     canCoverFee,
+    shortfall,
     hasUnusedCertificate,
     isVerdictProvisional: summary.verdict !== "keep" && (canCoverFee || hasUnusedCertificate),
     lastYear: wasLastYearTracked ? lastYear : undefined,

@@ -1,6 +1,6 @@
 import { test as base, expect } from "@playwright/test";
 
-export const PHONE_INSETS = { top: 47, bottom: 34 };
+const PHONE_INSETS = { top: 47, bottom: 34 };
 
 const cdpSessions = new WeakMap();
 

@@ -100,13 +100,13 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
           >
             <Column opacity={isFocused ? 0 : 1}>{icon}</Column>
             <Text
-              fontFamily="$semibold"
+              font="semibold"
               fontSize={10.5}
               lineHeight={14}
               letterSpacing={-0.1}
               marginHorizontal={-8}
               maxFontSizeMultiplier={1.1}
-              color={isFocused ? "$primary" : "$muted"}
+              color={isFocused ? "primary" : "muted"}
             >
               {title}
             </Text>

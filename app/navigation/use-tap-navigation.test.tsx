@@ -89,7 +89,7 @@ describe("a notification tap while the app runs", () => {
 
   it("asks before it closes a sheet with unsaved input", async () => {
     const services = await renderApp({ wallet: createTestWallet() });
-    await pressButton(/^Test Card/);
+    await pressButton(/^Test Card, .* captured/);
     await pressButton("Add a credit");
     await enterText("Amount", "25");
     await tapNotification(services, CREDITS_TARGET);

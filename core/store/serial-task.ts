@@ -1,4 +1,4 @@
-export interface SerialTask {
+interface SerialTask {
   /** Runs the task after `delayMs`, replacing any run that is still waiting on its delay. */
   schedule(delayMs: number): void;
   /** Runs the task as soon as the current run ends. */

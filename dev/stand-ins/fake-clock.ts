@@ -3,7 +3,7 @@ import { type Clock } from "@/core/services/clock";
 import { type LocalDate } from "@/domain/dates";
 import { fromZonedTime } from "date-fns-tz/fromZonedTime";
 
-export interface FakeClock extends Clock {
+interface FakeClock extends Clock {
   /** Moves the clock to `time` on `date`, from where it keeps running. */
   setDate(date: LocalDate, time?: string): void;
   setTimeZone(timeZone: string): void;

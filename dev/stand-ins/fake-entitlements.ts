@@ -14,7 +14,7 @@ export const BILLING_BEHAVIORS = [
   "pending",
 ] as const;
 
-export type BillingBehavior = (typeof BILLING_BEHAVIORS)[number];
+type BillingBehavior = (typeof BILLING_BEHAVIORS)[number];
 
 /** The duration of `purchase` and `restore` under the `slow` behavior. */
 export const SLOW_BILLING_DELAY_MS = 3000;
@@ -25,7 +25,7 @@ const FAILED_OUTCOMES: Partial<Record<BillingBehavior, PurchaseOutcome>> = {
   pending: "pending",
 };
 
-export interface FakeEntitlements extends Entitlements {
+interface FakeEntitlements extends Entitlements {
   setBehavior(behavior: BillingBehavior): void;
   /** Simulates a store event, such as a lapse or an approved pending purchase. */
   setEntitlement(entitlement: Entitlement): void;

@@ -8,9 +8,9 @@ import { type ReminderNotification, type TapTarget } from "@/domain/reminder-not
 /** `undetermined` has not been prompted for yet, and the prompt grants it. */
 export const PERMISSION_OUTCOMES = ["granted", "denied", "undetermined"] as const;
 
-export type PermissionOutcome = (typeof PERMISSION_OUTCOMES)[number];
+type PermissionOutcome = (typeof PERMISSION_OUTCOMES)[number];
 
-export interface MemoryReminderScheduler extends ReminderScheduler {
+interface MemoryReminderScheduler extends ReminderScheduler {
   setPermission(outcome: PermissionOutcome): void;
   getPendingNotifications(): readonly ReminderNotification[];
   /** Reports a tap now or, if the app is not running, at its next launch. */

@@ -2,7 +2,7 @@ import { type KeyValueStorage } from "@/core/services/key-value-storage";
 
 type FailureRule = (method: keyof KeyValueStorage) => boolean;
 
-export interface MemoryStorage extends KeyValueStorage {
+interface MemoryStorage extends KeyValueStorage {
   readonly values: Map<string, string>;
   /** Makes each call for which `rule` returns true reject without effect. */
   setFailureRule(rule: FailureRule | undefined): void;

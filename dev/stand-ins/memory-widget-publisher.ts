@@ -1,7 +1,7 @@
 import { type WidgetPublisher } from "@/core/services/widget-publisher";
 import { type WidgetSnapshot } from "@/domain/widget-snapshot";
 
-export interface MemoryWidgetPublisher extends WidgetPublisher {
+interface MemoryWidgetPublisher extends WidgetPublisher {
   /** Every published snapshot, latest last. */
   readonly snapshots: readonly WidgetSnapshot[];
 }

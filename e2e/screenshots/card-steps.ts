@@ -16,7 +16,4 @@ export async function openCard(page, label) {
 export async function openSheet(page, buttonName, title) {
   await pressButton(page, buttonName);
   await waitForSheet(page, title);
-  // Playwright retries a click on a moving target by scrolling, which displaces the whole sheet.
-  const sheet = await page.getByRole("dialog", { name: title }).elementHandle();
-  await sheet.waitForElementState("stable");
 }

@@ -19,7 +19,7 @@ export function DestinationDialog({
 }: DestinationDialogProps): ReactElement {
   return (
     <Dialog title={title} onClose={onClose}>
-      <Text color="$muted" marginBottom={8}>
+      <Text color="muted" marginBottom={8}>
         Keep the file in a folder such as Documents, or send it to another app.
       </Text>
       <Button

@@ -28,10 +28,10 @@ export function BonusProgress({
     <Column gap={5}>
       <ProgressBar value={bonus.spentSoFar} max={bonus.spendTarget} color={barColor} />
       <Row columnGap={8} flexWrap="wrap" justifyContent="space-between">
-        <Text variant="footnote" color={`$${textColor}`} flexShrink={1}>
+        <Text variant="footnote" color={textColor} flexShrink={1}>
           {formatBonusSpend(bonus)}
         </Text>
-        <Text variant="footnote" color={`$${textColor}`} flexShrink={1}>
+        <Text variant="footnote" color={textColor} flexShrink={1}>
           {deadlineLabel}
         </Text>
       </Row>

@@ -74,7 +74,7 @@ export function BonusSummary({ card, bonus }: BonusSummaryProps): ReactElement {
         deadlineLabel={`Deadline ${formatShortDate(bonus.deadline, today)}`}
       />
       <Text variant="caption">
-        <Span fontFamily="$semibold" color="$text">
+        <Span font="semibold" color="text">
           {lead}
         </Span>{" "}
         {rest}

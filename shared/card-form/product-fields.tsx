@@ -80,7 +80,7 @@ export function ProductFields({ form }: { readonly form: CardForm }): ReactEleme
             label="Base rate"
             keyboardType="decimal-pad"
             selectTextOnFocus
-            trailing={<Text color="$muted">{isCash ? "%" : "x"}</Text>}
+            trailing={<Text color="muted">{isCash ? "%" : "x"}</Text>}
           />
         }
       />

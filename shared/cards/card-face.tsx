@@ -48,7 +48,7 @@ export const CardThumbnail = memo(function CardThumbnail({ faceColor }: FaceProp
 interface CardFaceProps extends FaceProps {
   readonly overline: string;
   readonly title: string;
-  /** Sits at the bottom of the face. Use `$text`: muted text lacks contrast on lighter faces. */
+  /** Sits at the bottom of the face. Muted text lacks contrast on lighter faces. */
   readonly children?: ReactNode;
 }
 
@@ -59,7 +59,7 @@ export function CardFace({ faceColor, overline, title, children }: CardFaceProps
       <FaceGradient faceColor={faceColor} style={styles.face}>
         <Row gap={12} alignItems="flex-start">
           <Column flex={1}>
-            <Text variant="overline" color="$text">
+            <Text variant="overline" color="text">
               {overline}
             </Text>
             <Text variant="title">{title}</Text>

@@ -1,4 +1,5 @@
 import { formatShortDate, type LocalDate } from "@/domain/dates";
+import { getRegularFee } from "@/domain/fee-entry";
 import { formatMoney } from "@/domain/money";
 import { type RenewalOutlook } from "@/domain/renewal-outlook";
 import { type CardSummary } from "@/domain/wallet-summary";
@@ -10,7 +11,7 @@ function describeCoverage(summary: CardSummary, outlook: RenewalOutlook): string
   if (outlook.canCoverFee) {
     return ", enough to cover the fee.";
   }
-  const shortfall = formatMoney(-summary.net - outlook.claimable);
+  const shortfall = formatMoney(outlook.shortfall);
   const certificateNote = outlook.hasUnusedCertificate ? ", not counting unused awards" : "";
   return `, which leaves you ${shortfall} short of the fee${certificateNote}.`;
 }
@@ -28,4 +29,9 @@ export function describeOutlook(
         : "No credits left to use",
     rest: ` by ${formatShortDate(summary.feeYear.end, today)}${describeCoverage(summary, outlook)}`,
   };
+}
+
+/** Distinguishes a waived fee from a card that never charges one. */
+export function describeZeroFee({ card, feeYear }: CardSummary): string {
+  return getRegularFee(card, feeYear.start) > 0 ? "No fee this year" : "No annual fee";
 }

@@ -1,8 +1,11 @@
 import { type ReactElement } from "react";
 
-import { type FeeYearResult, type Verdict } from "@/domain/fees";
+import { type Verdict } from "@/domain/fees";
+import { type CardSummary } from "@/domain/wallet-summary";
 import { Badge } from "@/shared/components/badge";
 import { type Tone } from "@/shared/theme/tones";
+
+import { describeZeroFee } from "./outlook-text";
 
 const VERDICT_BADGES: Record<Verdict, { label: string; tone: Tone }> = {
   keep: { label: "Keep", tone: "success" },
@@ -11,17 +14,17 @@ const VERDICT_BADGES: Record<Verdict, { label: string; tone: Tone }> = {
 };
 
 interface VerdictBadgeProps {
-  readonly result: FeeYearResult;
+  readonly summary: CardSummary;
   /** `RenewalOutlook.isVerdictProvisional`; omit it for a fee year that has ended. */
   readonly isProvisional?: boolean;
 }
 
-export function VerdictBadge({ result, isProvisional }: VerdictBadgeProps): ReactElement {
-  if (result.fee === 0) {
-    return <Badge label="No annual fee" tone="success" />;
+export function VerdictBadge({ summary, isProvisional }: VerdictBadgeProps): ReactElement {
+  if (summary.fee === 0) {
+    return <Badge label={describeZeroFee(summary)} tone="success" />;
   }
-  if (result.verdict === "cancel" && isProvisional) {
+  if (summary.verdict === "cancel" && isProvisional) {
     return <Badge label="Cancel so far" tone="neutral" />;
   }
-  return <Badge {...VERDICT_BADGES[result.verdict]} />;
+  return <Badge {...VERDICT_BADGES[summary.verdict]} />;
 }

@@ -24,7 +24,7 @@ export const Badge = memo(function Badge({ label, tone, icon }: BadgeProps): Rea
       backgroundColor={`$${tint}`}
     >
       {icon && <Icon name={icon} size={14} color={color} />}
-      <Text variant="footnote" fontFamily="$semibold" color={`$${color}`} flexShrink={1}>
+      <Text variant="footnote" font="semibold" color={color} flexShrink={1}>
         {label}
       </Text>
     </Row>

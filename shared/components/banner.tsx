@@ -29,11 +29,11 @@ export function Banner({ tone, icon, title, description, onPress }: BannerProps)
     >
       <Icon name={icon} color={color} />
       <Column flex={1} gap={1}>
-        <Text variant="control" color={`$${color}`}>
+        <Text variant="control" color={color}>
           {title}
         </Text>
         {description !== undefined && (
-          <Text variant="caption" color={`$${color}`}>
+          <Text variant="caption" color={color}>
             {description}
           </Text>
         )}

@@ -68,7 +68,7 @@ export function Button({
         ) : (
           icon && <Icon name={icon} color={color} />
         )}
-        <Text variant="heading" color={`$${color}`} textAlign="center" flexShrink={1}>
+        <Text variant="heading" color={color} textAlign="center" flexShrink={1}>
           {label}
         </Text>
       </Row>
@@ -92,7 +92,7 @@ export function TextButton({
     <Touchable aria-label={accessibilityLabel} disabled={isDisabled} onPress={onPress}>
       <Row gap={4} justifyContent="center">
         {icon && <Icon name={icon} size={16} color={color} />}
-        <Text variant="control" color={`$${color}`} flexShrink={1}>
+        <Text variant="control" color={color} flexShrink={1}>
           {label}
         </Text>
       </Row>

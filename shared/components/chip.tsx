@@ -50,7 +50,7 @@ export function Chip({
         backgroundColor={isSelected ? "$primary" : "$surface"}
       >
         {icon && <Icon name={icon} size={16} color={color} />}
-        <Text variant="control" color={`$${color}`} numberOfLines={1} flexShrink={1}>
+        <Text variant="control" color={color} numberOfLines={1} flexShrink={1}>
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}

@@ -47,7 +47,7 @@ export function EmptyState({
       <Text role="heading" variant="title" textAlign="center">
         {title}
       </Text>
-      <Text color="$muted" textAlign="center">
+      <Text color="muted" textAlign="center">
         {description}
       </Text>
       {children && (

@@ -128,11 +128,11 @@ export function MenuRow({
         <Icon name={icon} size={22} color={isDestructive ? "danger" : "primary"} />
         <Column flex={1}>
           <Row columnGap={12} flexWrap="wrap" justifyContent="space-between">
-            <Text color={isDestructive ? "$danger" : "$text"} flexShrink={1}>
+            <Text color={isDestructive ? "danger" : "text"} flexShrink={1}>
               {label}
             </Text>
             {value !== undefined && (
-              <Text color="$muted" fontSize={14} numberOfLines={1} flexShrink={1}>
+              <Text color="muted" fontSize={14} numberOfLines={2} flexShrink={1}>
                 {value}
               </Text>
             )}

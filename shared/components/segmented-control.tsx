@@ -44,7 +44,7 @@ export function SegmentedControl<Value>({
                 textAlign="center"
                 flexShrink={1}
                 maxFontSizeMultiplier={1.4}
-                color={isSelected ? "$text" : "$muted"}
+                color={isSelected ? "text" : "muted"}
               >
                 {option.label}
               </Text>

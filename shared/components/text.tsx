@@ -1,107 +1,72 @@
-import { styled } from "@tamagui/core";
-import { Text as NativeText } from "react-native";
+import { type ReactElement } from "react";
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from "react-native";
 
-const BODY_SCALE = { maxFontSizeMultiplier: 2 };
-const HEADLINE_SCALE = { maxFontSizeMultiplier: 1.3 };
+import { FONT_FAMILIES, type ColorName } from "@/config/design-tokens";
+import {
+  getMaxFontScale,
+  MUTED_VARIANTS,
+  TEXT_STYLES,
+  type TextVariant,
+} from "@/config/typography";
+import { useColor } from "@/shared/theme/use-color";
 
-/** Inline text that inherits whatever it does not set from the enclosing `Text`. */
-export const Span = styled(NativeText, {}, { isText: true });
+interface SpanProps
+  extends
+    Omit<TextStyle, "color" | "fontFamily">,
+    Pick<
+      NativeTextProps,
+      "children" | "role" | "aria-label" | "aria-hidden" | "numberOfLines" | "maxFontSizeMultiplier"
+    > {
+  readonly color?: ColorName;
+  readonly font?: keyof typeof FONT_FAMILIES;
+}
 
-export const Text = styled(Span, {
-  color: "$text",
-  variants: {
-    variant: {
-      serif: {
-        fontFamily: "$serif",
-        fontSize: 42,
-        lineHeight: 47,
-        letterSpacing: -0.6,
-        ...HEADLINE_SCALE,
-      },
-      display: {
-        fontFamily: "$bold",
-        fontSize: 34,
-        lineHeight: 39,
-        letterSpacing: -1,
-        ...HEADLINE_SCALE,
-      },
-      headline: {
-        fontFamily: "$bold",
-        fontSize: 28,
-        lineHeight: 34,
-        letterSpacing: -0.6,
-        ...HEADLINE_SCALE,
-      },
-      title: {
-        fontFamily: "$bold",
-        fontSize: 20,
-        lineHeight: 26,
-        letterSpacing: -0.3,
-        ...HEADLINE_SCALE,
-      },
-      heading: { fontFamily: "$semibold", fontSize: 16, lineHeight: 22, ...BODY_SCALE },
-      label: { fontFamily: "$semibold", fontSize: 15, lineHeight: 20, ...BODY_SCALE },
-      control: { fontFamily: "$semibold", fontSize: 14, lineHeight: 18, ...BODY_SCALE },
-      body: { fontFamily: "$regular", fontSize: 15, lineHeight: 21, ...BODY_SCALE },
-      caption: {
-        fontFamily: "$regular",
-        fontSize: 13,
-        lineHeight: 18,
-        color: "$muted",
-        ...BODY_SCALE,
-      },
-      footnote: {
-        fontFamily: "$regular",
-        fontSize: 12,
-        lineHeight: 16,
-        color: "$muted",
-        ...BODY_SCALE,
-      },
-      overline: {
-        fontFamily: "$semibold",
-        fontSize: 12,
-        lineHeight: 16,
-        letterSpacing: 0.7,
-        textTransform: "uppercase",
-        color: "$muted",
-        ...BODY_SCALE,
-      },
-      moneyHero: {
-        fontFamily: "$mono",
-        fontSize: 44,
-        lineHeight: 54,
-        letterSpacing: -1.6,
-        maxFontSizeMultiplier: 1.1,
-      },
-      moneyLarge: {
-        fontFamily: "$mono",
-        fontSize: 26,
-        lineHeight: 34,
-        letterSpacing: -0.8,
-        ...HEADLINE_SCALE,
-      },
-      moneyMedium: {
-        fontFamily: "$mono",
-        fontSize: 18,
-        lineHeight: 24,
-        letterSpacing: -0.5,
-        ...HEADLINE_SCALE,
-      },
-      money: {
-        fontFamily: "$mono",
-        fontSize: 15,
-        lineHeight: 20,
-        letterSpacing: -0.5,
-        ...BODY_SCALE,
-      },
-      moneySmall: {
-        fontFamily: "$mono",
-        fontSize: 13,
-        lineHeight: 18,
-        letterSpacing: -0.3,
-        ...BODY_SCALE,
-      },
-    },
-  } as const,
-  defaultVariants: { variant: "body" },
-});
+/**
+ * Inline text that inherits whatever it does not set from the enclosing `Text`. Not a Tamagui
+ * component, because text is most of what a list renders and those cost several times more.
+ */
+export function Span({
+  color,
+  font,
+  children,
+  role,
+  "aria-label": label,
+  "aria-hidden": isHidden,
+  numberOfLines,
+  maxFontSizeMultiplier,
+  ...style
+}: SpanProps): ReactElement {
+  const colorValue = useColor(color ?? "text");
+  return (
+    <NativeText
+      role={role}
+      aria-label={label}
+      aria-hidden={isHidden}
+      numberOfLines={numberOfLines}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      style={[style, color && { color: colorValue }, font && { fontFamily: FONT_FAMILIES[font] }]}
+    >
+      {children}
+    </NativeText>
+  );
+}
+
+export function Text({
+  variant = "body",
+  color,
+  ...props
+}: SpanProps & { readonly variant?: TextVariant }): ReactElement {
+  return (
+    <Span
+      minWidth={0}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      {...TEXT_STYLES[variant]}
+      {...props}
+      color={color ?? (MUTED_VARIANTS.includes(variant) ? "muted" : "text")}
+    />
+  );
+}

@@ -34,7 +34,7 @@ export function EarnRatesSection({ card }: { readonly card: HeldCard }): ReactEl
           {lines.map(({ key, multiplier, title, conditions }) => (
             <View key={key} accessible>
               <Row gap={8} alignItems="flex-start">
-                <Text variant="money" color="$primary" lineHeight={21} minWidth={36}>
+                <Text variant="money" color="primary" lineHeight={21} minWidth={36}>
                   {formatMultiplier(multiplier, currency.unit)}
                 </Text>
                 <Column flex={1}>

@@ -1,6 +1,6 @@
 import { groupBy } from "@/domain/collections";
 import { formatShortDate, type LocalDate } from "@/domain/dates";
-import { isPurchaseCategory } from "@/domain/earn-rates";
+import { isBaseRate, isPurchaseCategory } from "@/domain/earn-rates";
 import { type EarnRate } from "@/domain/schemas/catalog";
 import { formatList } from "@/domain/text";
 import { PURCHASE_CATEGORY_DETAILS } from "@/shared/perks/purchase-categories";
@@ -14,10 +14,6 @@ interface RateLine {
   readonly title: string;
   /** Merchants, end date and note, one a line. Empty for an unconditional rate. */
   readonly conditions: string;
-}
-
-function isBaseRate({ category, merchants }: EarnRate): boolean {
-  return category === "other" && !merchants?.length;
 }
 
 function formatConditions({ merchants, endsOn, note }: EarnRate, today: LocalDate): string {

@@ -63,7 +63,7 @@ function RateSelectionSheet({ card, rate, title, onClose }: RateSelectionSheetPr
       onSubmit={saveSelection}
       onClose={onClose}
     >
-      <Text color="$muted">
+      <Text color="muted">
         {rate.kind === "rotating"
           ? `Match what ${card.product.issuer} announced for this quarter. Your picks last through ${formatShortDate(getCalendarWindow("quarterly", today).end, today)}.`
           : `Match what earns this rate on your ${card.product.issuer} account.`}

@@ -44,7 +44,7 @@ export function FieldFrame({
       {!isLabelHidden && <Text variant="control">{label}</Text>}
       {children}
       {note !== undefined && (
-        <Text variant="caption" color={error ? "$danger" : "$muted"}>
+        <Text variant="caption" color={error ? "danger" : "muted"}>
           {note}
         </Text>
       )}

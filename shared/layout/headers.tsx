@@ -16,6 +16,8 @@ export function TabHeader({ title, children }: HeaderProps): ReactElement {
     <Row
       minHeight={64}
       columnGap={12}
+      rowGap={4}
+      paddingVertical={10}
       flexWrap="wrap"
       alignContent="center"
       paddingHorizontal="$gutter"

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from "react";
-import { Keyboard } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { create } from "zustand";
 
 import { Button } from "@/shared/components/button";
@@ -16,9 +16,12 @@ interface Confirmation {
   readonly onConfirm: () => void;
 }
 
-const useConfirmationStore = create<{ confirmation: Confirmation | null }>(() => ({
-  confirmation: null,
-}));
+/** For this long after an answer, the second tap of a double tap does not reach the screen. */
+const TAP_BLOCK_DURATION_MS = 300;
+
+const useConfirmationStore = create<{ confirmation: Confirmation | null; isBlockingTaps: boolean }>(
+  () => ({ confirmation: null, isBlockingTaps: false }),
+);
 
 /** Asks one question above every screen and sheet, replacing any that is still open. */
 export function requestConfirmation(confirmation: Confirmation): void {
@@ -30,23 +33,28 @@ export function closeConfirmation(): void {
   useConfirmationStore.setState({ confirmation: null });
 }
 
+function closeAfterTap(): void {
+  useConfirmationStore.setState({ confirmation: null, isBlockingTaps: true });
+  setTimeout(() => useConfirmationStore.setState({ isBlockingTaps: false }), TAP_BLOCK_DURATION_MS);
+}
+
 /** Reads the store rather than a rendered value, so that a double tap confirms once. */
 function acceptConfirmation(): void {
   const { confirmation } = useConfirmationStore.getState();
-  closeConfirmation();
+  closeAfterTap();
   confirmation?.onConfirm();
 }
 
 export function ConfirmationHost(): ReactElement | null {
-  const confirmation = useConfirmationStore((state) => state.confirmation);
+  const { confirmation, isBlockingTaps } = useConfirmationStore();
   useEffect(() => closeConfirmation, []);
   if (!confirmation) {
-    return null;
+    return isBlockingTaps ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
   }
   const { title, message, confirmLabel, cancelLabel = "Cancel", isDestructive } = confirmation;
   return (
     <Dialog title={title} onClose={closeConfirmation}>
-      <Text color="$muted" marginBottom={8}>
+      <Text color="muted" marginBottom={8}>
         {message}
       </Text>
       <Button
@@ -54,7 +62,7 @@ export function ConfirmationHost(): ReactElement | null {
         variant={isDestructive ? "danger" : "primary"}
         onPress={acceptConfirmation}
       />
-      <Button label={cancelLabel} variant="secondary" onPress={closeConfirmation} />
+      <Button label={cancelLabel} variant="secondary" onPress={closeAfterTap} />
     </Dialog>
   );
 }

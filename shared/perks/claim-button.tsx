@@ -14,7 +14,7 @@ import { useWidthClass } from "@/shared/layout/width-class";
 
 import { useClaim } from "./use-claim";
 
-const MAX_INLINE_AMOUNT_LENGTH = "$12.95".length;
+const MAX_INLINE_AMOUNT_LENGTH = "$9.99".length;
 
 interface PillButtonProps {
   readonly verb: string;
@@ -38,11 +38,11 @@ function PillButton({ verb, amountText, subject, onPress }: PillButtonProps): Re
         borderRadius={hasTwoLines ? "$panel" : "$pill"}
         backgroundColor="$primaryTint"
       >
-        <Text variant="control" color="$primary">
+        <Text variant="control" color="primary">
           {verb}
         </Text>
         {amountText !== undefined && (
-          <Text variant="money" fontSize={14} color="$primary">
+          <Text variant="money" fontSize={14} color="primary">
             {amountText}
           </Text>
         )}

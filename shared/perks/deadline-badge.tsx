@@ -1,11 +1,10 @@
 import { type ReactElement } from "react";
 
 import { useToday } from "@/core/store/hooks";
+import { URGENT_DAY_COUNT } from "@/domain/dates";
 import { countDaysLeft, type LocalDate } from "@/domain/dates";
 import { formatDaysLeft } from "@/domain/text";
 import { Badge } from "@/shared/components/badge";
-
-const URGENT_DAY_COUNT = 7;
 
 export function DeadlineBadge({ deadline }: { readonly deadline: LocalDate }): ReactElement {
   const dayCount = countDaysLeft(useToday(), deadline);

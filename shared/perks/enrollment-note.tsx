@@ -7,7 +7,7 @@ export function EnrollmentNote(): ReactElement {
   return (
     <>
       {" · "}
-      <Span fontFamily="$semibold" color="$warning">
+      <Span font="semibold" color="warning">
         Enroll&nbsp;first
       </Span>
     </>

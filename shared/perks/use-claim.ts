@@ -89,15 +89,19 @@ interface ClaimRequest extends CardPerk {
 export function useClaim(): (request: ClaimRequest) => void {
   const store = useWalletStore();
   const services = useServices();
-  const lastClaimRef = useRef({ requestKey: "", timestamp: 0 });
+  const blockedKeysRef = useRef(new Set<string>());
+
+  /** The interval starts once the claim is drawn, so that a slow render cannot use it up. */
+  function blockRepeat(requestKey: string): void {
+    blockedKeysRef.current.add(requestKey);
+    requestAnimationFrame(() =>
+      setTimeout(() => blockedKeysRef.current.delete(requestKey), DOUBLE_TAP_INTERVAL_MS),
+    );
+  }
 
   return ({ card, perk, amount, claimedOn, onSuccess, onFailure = reportResult }) => {
     const requestKey = `${serializePerkKey(perk.key)}\\${claimedOn}`;
-    const lastClaim = lastClaimRef.current;
-    if (
-      lastClaim.requestKey === requestKey &&
-      Date.now() - lastClaim.timestamp < DOUBLE_TAP_INTERVAL_MS
-    ) {
+    if (blockedKeysRef.current.has(requestKey)) {
       return;
     }
     const { wallet, dispatch } = store.getState();
@@ -114,7 +118,7 @@ export function useClaim(): (request: ClaimRequest) => void {
         onFailure(result);
         return;
       }
-      lastClaimRef.current = { requestKey, timestamp: Date.now() };
+      blockRepeat(requestKey);
       showClaimToast(store, {
         userCardId: card.id,
         message: `Claimed ${formatMoney(amount)} ${perk.terms.title}`,

@@ -14,7 +14,7 @@ export function PremiumBadge(): ReactElement {
       backgroundColor="$primary"
     >
       <Icon name="star-four-points" size={13} color="onPrimary" />
-      <Text variant="overline" color="$onPrimary">
+      <Text variant="overline" color="onPrimary">
         Premium
       </Text>
     </Row>

@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { type PaywallReason } from "@/core/navigation/routes";
 import { useWalletStore } from "@/core/store/hooks";
 import { isPremium } from "@/domain/free-tier";
+import { hideToast } from "@/shared/feedback/toast-store";
 
 /** Route params must be serializable, so the action that the Paywall interrupted is kept here. */
 let interruptedAction: (() => void) | undefined;
@@ -27,6 +28,8 @@ export function useRequirePremium(): (reason: PaywallReason, action?: () => void
       action?.();
     } else {
       interruptedAction = action;
+      // A toast would cover the Paywall's buttons.
+      hideToast();
       navigation.navigate("Paywall", reason);
     }
   };

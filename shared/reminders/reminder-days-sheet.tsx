@@ -41,7 +41,7 @@ function DayCell({ dayCount, isSelected, onPress }: DayCellProps): ReactElement 
       >
         <Text
           variant={isSelected ? "label" : "body"}
-          color={isSelected ? "$onPrimary" : "$text"}
+          color={isSelected ? "onPrimary" : "text"}
           maxFontSizeMultiplier={1.6}
         >
           {dayCount}

@@ -54,7 +54,7 @@ export function CatalogRow({ product, isHeld, onPress }: CatalogRowProps): React
           {isHeld && <Badge label="In wallet" tone="primary" />}
           {!isHeld && yearlyValue > 0 && (
             <Column alignItems={isStacked ? "flex-start" : "flex-end"}>
-              <Text variant="money" color="$success">
+              <Text variant="money" color="success">
                 {formatMoney(yearlyValue)}
               </Text>
               <Text variant="footnote">a year</Text>

@@ -38,7 +38,7 @@ function CreditValue({ perks, yearlyValue }: CreditValueProps): ReactElement {
   const hasExcludedPerk = perks.some((perk) => perk.certificate || perk.period === "multiyear");
   return (
     <Column>
-      <Text variant="caption" color="$text">
+      <Text variant="caption" color="text">
         {countText} {hasExcludedPerk ? "worth over" : "worth"}
       </Text>
       <Row columnGap={8} alignItems="baseline" flexWrap="wrap">

@@ -6,11 +6,12 @@ import { useServices } from "@/core/services/services";
 import { useDispatch, useToday, useWallet } from "@/core/store/hooks";
 import { addCardEntry } from "@/domain/actions/card-entries";
 import { createCustomProduct, DEFAULT_PRODUCT_TERMS, getProductTerms } from "@/domain/custom-card";
+import { type LocalDate } from "@/domain/dates";
 import { getListedFee } from "@/domain/fees";
-import { hasCardSlot } from "@/domain/free-tier";
+import { hasCardSlot, isPremium } from "@/domain/free-tier";
 import { getProductName } from "@/domain/held-cards";
 import { type CatalogCard } from "@/domain/schemas/catalog";
-import { getPrimaryPerson } from "@/domain/wallet";
+import { getPrimaryPerson, type Wallet } from "@/domain/wallet";
 import { type CardFormValues } from "@/shared/card-form/card-form-schema";
 import { useCardForm, type CardFormModel } from "@/shared/card-form/use-card-form";
 import { reportResult } from "@/shared/feedback/toast-store";
@@ -22,6 +23,14 @@ interface NewCardOptions {
   /** The initial name of a custom card. */
   readonly name?: string;
   readonly prefill?: CardPrefill;
+}
+
+/** Cards that are added in a row usually belong to one person. */
+function getDefaultOwnerId(wallet: Wallet, today: LocalDate): string {
+  const lastCard = wallet.userCards.at(-1);
+  return lastCard?.addedOn === today && isPremium(wallet)
+    ? lastCard.ownerId
+    : getPrimaryPerson(wallet).id;
 }
 
 export function useNewCardForm({ catalogCard, name = "", prefill }: NewCardOptions): CardFormModel {
@@ -60,7 +69,7 @@ export function useNewCardForm({ catalogCard, name = "", prefill }: NewCardOptio
   return useCardForm({
     initialValues: {
       terms: catalogCard ? getProductTerms(catalogCard) : { ...DEFAULT_PRODUCT_TERMS, name },
-      details: prefill ?? { ownerId: getPrimaryPerson(wallet).id, anniversaryMonth: null },
+      details: prefill ?? { ownerId: getDefaultOwnerId(wallet, today), anniversaryMonth: null },
       fee: { amount: catalogCard ? getListedFee(catalogCard, today) : 0, scope: "onward" },
     },
     saveValues,

@@ -24,7 +24,7 @@ export function CapturedFace({ summary }: { readonly summary: CardSummary }): Re
       title={name}
     >
       <View accessible role="img" aria-label={`${formatMoney(captured)} captured ${timeSpan}`}>
-        <Text variant="caption" color="$text">
+        <Text variant="caption" color="text">
           Captured {timeSpan}
         </Text>
         <Row columnGap={10} marginBottom={4} flexWrap="wrap" alignItems="baseline">

@@ -35,12 +35,12 @@ export function FeeSummary({ summary }: { readonly summary: CardSummary }): Reac
           <Text variant="moneyMedium">{formatMoney(summary.fee)}</Text>
         </Figure>
         <Figure label="Net value">
-          <Text variant="moneyMedium" color={summary.net < 0 ? "$danger" : "$success"}>
+          <Text variant="moneyMedium" color={summary.net < 0 ? "danger" : "success"}>
             {formatSignedMoney(summary.net)}
           </Text>
         </Figure>
         <Figure label="Verdict">
-          <VerdictBadge result={summary} isProvisional={outlook?.isVerdictProvisional} />
+          <VerdictBadge summary={summary} isProvisional={outlook?.isVerdictProvisional} />
         </Figure>
       </Row>
       {outlook && <OutlookNotes summary={summary} outlook={outlook} />}

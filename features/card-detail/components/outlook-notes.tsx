@@ -92,7 +92,7 @@ export function OutlookNotes(props: OutlookNotesProps): ReactElement | null {
         <Row key={icon} gap={10} alignItems="flex-start">
           <Icon name={icon} size={18} color={iconColor} />
           <Text variant="caption" flex={1}>
-            <Span fontFamily="$semibold" color="$text">
+            <Span font="semibold" color="text">
               {lead}
             </Span>
             {rest}

@@ -24,7 +24,7 @@ function RunningTotal({ uses }: { readonly uses: readonly PerkUse[] }): ReactEle
   return (
     <View accessible role="status" aria-label={`Total ${total}, ${caption}`}>
       <Text variant="moneyLarge">{total}</Text>
-      <Text variant="caption" color={isValueMissing ? "$warning" : "$muted"}>
+      <Text variant="caption" color={isValueMissing ? "warning" : "muted"}>
         {caption}
       </Text>
     </View>
@@ -56,7 +56,7 @@ export function CatchUpForm({ card }: { readonly card: HeldCard }): ReactElement
           <Text role="heading" variant="title">
             What have you already used?
           </Text>
-          <Text color="$muted">
+          <Text color="muted">
             Pick the {card.label} credits you used in full since its fee year began on{" "}
             {formatShortDate(getFeeYear(card, today).start, today)}.
           </Text>

@@ -1,10 +1,10 @@
 import { useMemo, type ReactElement } from "react";
 
+import { GUTTER } from "@/config/design-tokens";
 import { useToday, useWallet } from "@/core/store/hooks";
-import { listMissedPeriods, listTrackedPeriods } from "@/domain/credit-lists";
-import { addDays, addMonths, formatShortDate, type LocalDate } from "@/domain/dates";
-import { sumRemaining, type PerkPeriod } from "@/domain/perk-periods";
-import { type Wallet } from "@/domain/wallet";
+import { listEndedPeriods } from "@/domain/credit-lists";
+import { addDays, addMonths, formatShortDate } from "@/domain/dates";
+import { sumRemaining } from "@/domain/perk-periods";
 import { Button } from "@/shared/components/button";
 import { EmptyState } from "@/shared/components/empty-state";
 import { SectionHeader } from "@/shared/components/list";
@@ -20,22 +20,18 @@ import { describeCredit } from "../model/credit-text";
 
 const MONTH_COUNT = 12;
 
-/** Lists the missed periods among the used ones, so that a row keeps its position once logged. */
-function listPastPeriods(wallet: Wallet, today: LocalDate): PerkPeriod[] {
-  const range = { start: addMonths(today, -MONTH_COUNT), end: addDays(today, -1) };
-  const missedKeys = new Set(listMissedPeriods(wallet, range).map(getPeriodKey));
-  return listTrackedPeriods(wallet, range).filter(
-    (period) => !period.isOpen || missedKeys.has(getPeriodKey(period)),
-  );
-}
-
 export function MissedList({ perks, noResults, onViewChange }: CreditListProps): ReactElement {
   const wallet = useWallet();
   const today = useToday();
-  const periods = useMemo(() => listPastPeriods(wallet, today), [wallet, today]);
+  // Used periods are listed too, so that a row keeps its position once it is logged.
+  const periods = useMemo(
+    () =>
+      listEndedPeriods(wallet, { start: addMonths(today, -MONTH_COUNT), end: addDays(today, -1) }),
+    [wallet, today],
+  );
   const { sections, retainPeriod } = usePeriodSections(periods, perks);
   const hint = (
-    <Text variant="caption" paddingHorizontal="$gutter" paddingTop={8}>
+    <Text variant="caption" paddingHorizontal={GUTTER} paddingTop={8}>
       From the last {MONTH_COUNT} months. Used one after all? Log it.
     </Text>
   );

@@ -42,7 +42,7 @@ export function MoveCardsSheet({ person, onMove, onClose }: MoveCardsSheetProps)
       }
       onClose={onClose}
     >
-      <Text color="$muted">
+      <Text color="muted">
         {person.name} has {formatCardCount(cards)} and can’t be deleted yet. A moved card keeps its
         claims and history.
       </Text>

@@ -28,7 +28,7 @@ function Avatar({ person }: Pick<PersonRowProps, "person">): ReactElement {
     >
       <Text
         variant="heading"
-        color={person.isPrimary ? "$onPrimary" : "$primary"}
+        color={person.isPrimary ? "onPrimary" : "primary"}
         maxFontSizeMultiplier={1.3}
       >
         {initial}

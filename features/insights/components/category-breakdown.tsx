@@ -22,7 +22,7 @@ function LegendRow({ share }: { readonly share: CategoryShare }): ReactElement {
           backgroundColor={CATEGORY_COLORS[share.category]}
         />
         <Text variant="caption" flex={1}>
-          <Span color="$text">{label}</Span> {percent}
+          <Span color="text">{label}</Span> {percent}
         </Text>
         <Text variant="moneySmall">{amount}</Text>
       </Row>

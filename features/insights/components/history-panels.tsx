@@ -71,7 +71,7 @@ export function HistoryPanels({ history, cards }: HistoryPanelsProps): ReactElem
             style={{ flexShrink: 1 }}
           >
             <Text variant="caption">
-              <Span fontFamily="$mono">{formatMoney(history.captured)}</Span> since {startDate}
+              <Span font="mono">{formatMoney(history.captured)}</Span> since {startDate}
             </Text>
           </View>
         }

@@ -36,7 +36,7 @@ export function InsightTotals({ insights }: { readonly insights: Insights }): Re
       <MetricTile
         label="Still unclaimed"
         value={formatMoney(insights.unclaimed)}
-        caption="Now through Dec 31"
+        caption="Available by Dec 31"
       />
     </MetricRow>
   );

@@ -35,7 +35,7 @@ function UnlockOffer(): ReactElement {
           <Text role="heading" variant="title">
             See which cards earn&nbsp;their&nbsp;fee
           </Text>
-          <Text color="$muted" marginBottom={10}>
+          <Text color="muted" marginBottom={10}>
             Your net after fees, six months of captured value, and every card’s verdict side by
             side.
           </Text>

@@ -34,7 +34,7 @@ export function MetricTile({
     >
       <Surface flexGrow={1} paddingHorizontal={isNarrow ? 10 : 14} paddingVertical={12}>
         <Text variant="caption">{label}</Text>
-        <Text variant="moneyLarge" fontSize={isNarrow ? 20 : 24} color={`$${color}`}>
+        <Text variant="moneyLarge" fontSize={isNarrow ? 20 : 24} color={color}>
           {value}
         </Text>
         <Text variant="footnote" fontSize={isNarrow ? 11 : 12}>

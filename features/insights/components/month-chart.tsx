@@ -50,7 +50,7 @@ export function MonthChart({ months, selectedMonth, onSelect }: MonthChartProps)
                 variant="moneySmall"
                 fontSize={11}
                 maxFontSizeMultiplier={1.15}
-                color={month.captured > 0 ? "$text" : "$muted"}
+                color={month.captured > 0 ? "text" : "muted"}
               >
                 {formatBarLabel(month.captured)}
               </Text>

@@ -25,7 +25,7 @@ export function VerdictRow({ summary }: { readonly summary: CardSummary }): Reac
   const outlook = getRenewalOutlook(summary, today);
   const outlookLines = listOutlookLines(summary, outlook, today);
   const badge = !card.closedOn && (
-    <VerdictBadge result={summary} isProvisional={outlook.isVerdictProvisional} />
+    <VerdictBadge summary={summary} isProvisional={outlook.isVerdictProvisional} />
   );
   return (
     <Touchable onPress={() => navigation.navigate("CardDetail", { userCardId: card.id })}>
@@ -36,7 +36,7 @@ export function VerdictRow({ summary }: { readonly summary: CardSummary }): Reac
             <Text variant="label">{card.label}</Text>
             <Row columnGap={6} rowGap={4} flexWrap="wrap" justifyContent="space-between">
               <Text variant="caption" flexShrink={1}>
-                <Span fontFamily="$mono" color="$text">
+                <Span font="mono" color="text">
                   {formatSignedMoney(net)}
                 </Span>{" "}
                 {fee > 0 ? "after fee" : "captured"}

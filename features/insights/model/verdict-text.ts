@@ -12,7 +12,7 @@ function abbreviateCoverage(summary: CardSummary, outlook: RenewalOutlook): stri
   if (outlook.canCoverFee) {
     return ", enough to cover the fee";
   }
-  const shortfall = formatMoney(-summary.net - outlook.claimable);
+  const shortfall = formatMoney(outlook.shortfall);
   return outlook.hasUnusedCertificate
     ? `, ${shortfall} short before awards`
     : `, leaving you ${shortfall} short`;

@@ -57,7 +57,7 @@ describe("the totals", () => {
 
   it("show what is unclaimed for the rest of the year", async () => {
     await openInsights(createClaimedWallet());
-    expect(screen.getByLabelText("Still unclaimed: $120. Now through Dec 31")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Still unclaimed: $120. Available by Dec 31")).toBeOnTheScreen();
   });
 });
 

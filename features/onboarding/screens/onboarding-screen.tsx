@@ -60,7 +60,7 @@ export function OnboardingScreen(): ReactElement {
       <Column flexGrow={1} gap={20} justifyContent="center">
         {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && <CardIllustration />}
         <Text role="heading" variant="display">
-          Get your annual{"\n"}fees <Span color="$primary">back.</Span>
+          Get your annual{"\n"}fees <Span color="primary">back.</Span>
         </Text>
         <IconList items={BENEFITS} />
       </Column>

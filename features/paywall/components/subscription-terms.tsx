@@ -33,7 +33,7 @@ export function SubscriptionTerms({ price }: { readonly price: Price }): ReactEl
   const { termsUrl, privacyUrl } = useServices().publisher;
   return (
     <Column>
-      <Text variant="footnote" fontFamily="$semibold" color="$text" textAlign="center">
+      <Text variant="footnote" font="semibold" color="text" textAlign="center">
         {describePrice(price)}
       </Text>
       <Text variant="footnote" textAlign="center">

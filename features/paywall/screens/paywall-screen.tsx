@@ -52,9 +52,9 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<"Paywall">
         variant={isRegularWidth ? "display" : "headline"}
         marginTop={isRegularWidth ? 20 : 0}
       >
-        Room for every{"\n"}card <Span color="$primary">you carry.</Span>
+        Room for every{"\n"}card <Span color="primary">you carry.</Span>
       </Text>
-      <Text color="$muted" marginTop={8} marginBottom={isRegularWidth ? 28 : 16}>
+      <Text color="muted" marginTop={8} marginBottom={isRegularWidth ? 28 : 16}>
         {describeReason(route.params, today)}
       </Text>
       <IconList items={BENEFITS} />

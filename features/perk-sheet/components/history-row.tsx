@@ -20,7 +20,7 @@ interface HistoryRowProps {
 
 function ClaimDetails({ claim }: HistoryRowProps): ReactElement {
   const today = useToday();
-  const color = claim.undone ? "$muted" : "$text";
+  const color = claim.undone ? "muted" : "text";
   return (
     <Row minHeight={50} columnGap={12} paddingHorizontal={14} paddingVertical={10}>
       <Row flex={1} columnGap={8} flexWrap="wrap">
@@ -82,10 +82,10 @@ export const UndoableHistoryRow = memo(function UndoableHistoryRow({
         paddingHorizontal={20}
         backgroundColor="$danger"
       >
-        <Text variant="label" color="$onPrimary">
+        <Text variant="label" color="onPrimary">
           Undo
         </Text>
-        <Text variant="footnote" color="$onPrimary">
+        <Text variant="footnote" color="onPrimary">
           {dateText}
         </Text>
       </Column>

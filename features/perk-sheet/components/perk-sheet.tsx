@@ -45,7 +45,7 @@ export function PerkSheet({
     <>
       <Sheet
         title={terms.title}
-        subtitle={`${card.label} · ${formatPerkTerms(terms, form.period?.amount)}`}
+        subtitle={`${card.label} · ${formatPerkTerms(terms)}`}
         leading={<PerkIcon terms={terms} />}
         isDragLocked={form.isDirty}
         onClose={form.isDirty ? () => confirmDiscard(closePerkSheet) : closePerkSheet}

@@ -16,14 +16,14 @@ export function UsageNotes({ terms }: { readonly terms: CatalogPerk }): ReactEle
   return (
     <Column gap={6}>
       {howToUse !== "" && (
-        <Text color="$muted" fontSize={14} lineHeight={20}>
+        <Text color="muted" fontSize={14} lineHeight={20}>
           {howToUse}
         </Text>
       )}
       {storeNames !== "" && (
         <Row gap={6} alignItems="flex-start">
           <Icon name="storefront-outline" size={17} color="muted" />
-          <Text aria-label={`Works at ${storeNames}`} variant="caption" color="$text" flex={1}>
+          <Text aria-label={`Works at ${storeNames}`} variant="caption" color="text" flex={1}>
             {storeNames}
           </Text>
         </Row>

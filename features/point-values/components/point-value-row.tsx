@@ -25,7 +25,7 @@ export function PointValueRow({ value, onPress }: PointValueRowProps): ReactElem
           <Text variant="label">{value.name}</Text>
           <Text variant="caption">{source}</Text>
         </Column>
-        <Text variant="money" color={isCustom ? "$primary" : "$text"}>
+        <Text variant="money" color={isCustom ? "primary" : "text"}>
           {value.centsPerPoint}¢
         </Text>
         <Icon name="chevron-right" color="muted" />

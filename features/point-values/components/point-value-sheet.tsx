@@ -66,7 +66,7 @@ export function PointValueSheet({ value, onClose }: PointValueSheetProps): React
         keyboardType="decimal-pad"
         selectTextOnFocus
         trailing={
-          <Text aria-hidden color="$muted">
+          <Text aria-hidden color="muted">
             ¢
           </Text>
         }

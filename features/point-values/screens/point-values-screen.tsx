@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 
 import { REWARD_CURRENCIES } from "@/catalog/catalog";
+import { GUTTER } from "@/config/design-tokens";
 import { useWallet } from "@/core/store/hooks";
 import { listPointValues, type PointValue } from "@/domain/point-values";
 import { SectionHeader } from "@/shared/components/list";
@@ -24,7 +25,7 @@ export function PointValuesScreen(): ReactElement {
       <StackHeader title="Point values" />
       <GroupedList
         header={
-          <Text color="$muted" paddingHorizontal="$gutter">
+          <Text color="muted" paddingHorizontal={GUTTER}>
             What is a point worth to you? Earnback uses these values to compare your cards.
           </Text>
         }

@@ -19,10 +19,10 @@ export function RecapHeadline({ recap }: { readonly recap: Recap }): ReactElemen
         {...(!isRegularWidth && { fontSize: 32, lineHeight: 37 })}
       >
         {prefix}
-        <Span color="$primary">{highlight}</Span>
+        <Span color="primary">{highlight}</Span>
         {suffix}
       </Text>
-      <Text color="$muted">{detail}</Text>
+      <Text color="muted">{detail}</Text>
     </Column>
   );
 }

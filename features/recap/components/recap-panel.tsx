@@ -44,7 +44,7 @@ export function RecapPanel({
             <Text variant="overline">{title}</Text>
             <Text variant="caption">{caption}</Text>
           </Column>
-          <Text variant="moneyLarge" fontSize={22} color={`$${totalColor}`}>
+          <Text variant="moneyLarge" fontSize={22} color={totalColor}>
             {total}
           </Text>
         </Row>

@@ -24,7 +24,7 @@ export function NotificationRow({ notification, today }: NotificationRowProps): 
       borderRadius="$tile"
       backgroundColor="$primaryTint"
     >
-      <Text variant="overline" fontSize={11} lineHeight={14} color="$primary">
+      <Text variant="overline" fontSize={11} lineHeight={14} color="primary">
         {formatDate(fireOn, "MMM")}
       </Text>
       <Text variant="heading" fontSize={18}>

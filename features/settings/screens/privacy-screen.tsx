@@ -67,7 +67,7 @@ export function PrivacyScreen(): ReactElement {
           <Text role="heading" variant="headline">
             Your wallet stays{"\n"}on this phone.
           </Text>
-          <Text color="$muted">
+          <Text color="muted">
             Earnback has no account, server, ads or analytics. It never asks for a bank login or a
             full card number.
           </Text>

@@ -34,7 +34,7 @@ export function SettingsScreen(): ReactElement {
           <HelpSection />
         </SettingsSection>
         <Column gap={2} marginVertical={8}>
-          <Text variant="control" color="$muted" textAlign="center">
+          <Text variant="control" color="muted" textAlign="center">
             Earnback {Constants.expoConfig?.version}
           </Text>
           <Text variant="footnote" textAlign="center">

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 
+import { GUTTER } from "@/config/design-tokens";
 import { type HeldCard } from "@/domain/held-cards";
 import { BonusSheet } from "@/shared/bonuses/bonus-sheet";
 import { Button } from "@/shared/components/button";
@@ -30,7 +31,7 @@ export function SignupBonusesScreen(): ReactElement {
   }
 
   const introduction = (
-    <Text color="$muted" paddingHorizontal="$gutter">
+    <Text color="muted" paddingHorizontal={GUTTER}>
       Working toward a welcome offer? Earnback counts it when it picks your card for a purchase.
     </Text>
   );

@@ -2,17 +2,20 @@ import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
 
 import { addDays, formatDate, formatMonthName } from "@/domain/dates";
+import { getRegularFee } from "@/domain/fee-entry";
 import { formatMoney } from "@/domain/money";
 import { type CardSummary } from "@/domain/wallet-summary";
 import { CardThumbnail } from "@/shared/cards/card-face";
+import { describeZeroFee } from "@/shared/cards/outlook-text";
 import { ProgressBar } from "@/shared/components/progress-bar";
 import { Column, Row } from "@/shared/components/stack";
 import { Span, Text } from "@/shared/components/text";
 import { Touchable } from "@/shared/components/touchable";
 
-function describeProgress({ card, fee, net }: CardSummary): string {
+function describeProgress(summary: CardSummary): string {
+  const { card, fee, net } = summary;
   if (fee === 0) {
-    return "No annual fee";
+    return describeZeroFee(summary);
   }
   if (net >= 0) {
     return "Fee covered";
@@ -20,14 +23,14 @@ function describeProgress({ card, fee, net }: CardSummary): string {
   return `${formatMoney(-net)} ${card.closedOn ? "short" : "to break even"}`;
 }
 
-function describeStatus({ card, fee, feeYear }: CardSummary): string | undefined {
+function describeStatus({ card, feeYear }: CardSummary): string | undefined {
   if (card.closedOn) {
     return `closed ${formatDate(card.closedOn, "MMM d, yyyy")}`;
   }
   if (card.isReadOnly) {
     return "read-only";
   }
-  return card.anniversaryMonth && fee > 0
+  return card.anniversaryMonth && getRegularFee(card, feeYear.start) > 0
     ? `renews in ${formatMonthName(addDays(feeYear.end, 1))}`
     : undefined;
 }
@@ -62,7 +65,7 @@ export const CardRow = memo(function CardRow({
             </Text>
             <Text variant="money" fontSize={14}>
               {formatMoney(captured)}
-              {fee > 0 && <Span color="$muted"> / {formatMoney(fee)}</Span>}
+              {fee > 0 && <Span color="muted"> / {formatMoney(fee)}</Span>}
             </Text>
           </Row>
           {fee > 0 && (
@@ -70,7 +73,7 @@ export const CardRow = memo(function CardRow({
           )}
           <Text variant="footnote">
             {isCovered ? (
-              <Span fontFamily="$semibold" color="$success">
+              <Span font="semibold" color="success">
                 {progress}
               </Span>
             ) : (

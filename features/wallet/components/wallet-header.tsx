@@ -36,10 +36,10 @@ function Headline({ totals, currentPeriods }: HeadlineProps): ReactElement {
   }
   return (
     <Row columnGap={10} marginTop={-4} alignItems="baseline" flexWrap="wrap">
-      <Text variant="moneyHero" color="$primary">
+      <Text variant="moneyHero" color="primary">
         {formatMoney(amount)}
       </Text>
-      <Text color="$muted">
+      <Text color="muted">
         {amount > 0 ? `to use by ${formatShortDate(deadline, today)}` : "left to use right now"}
       </Text>
     </Row>

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { PARTNER_ID } from "@/dev/samples/builders";
-import { closeCard } from "@/domain/actions/cards";
+import { closeCard, editCard } from "@/domain/actions/cards";
 import {
   advanceTime,
   createTestServices,
@@ -42,6 +42,16 @@ describe("claiming from the Wallet", () => {
     });
     fireEvent.press(screen.getByRole("button", { name: CLAIM_BUTTON }));
     await advanceTime(150);
+    await pressButton(CLAIM_BUTTON);
+    expect(screen.getByLabelText("Month: $10 claimed, $10 left")).toBeOnTheScreen();
+  });
+
+  it("records one claim when a slow render delays the second tap", async () => {
+    await renderApp({
+      wallet: createTestWallet({ perks: [createPerk({ amount: 2000, maxPerUse: 1000 })] }),
+    });
+    fireEvent.press(screen.getByRole("button", { name: CLAIM_BUTTON }));
+    jest.setSystemTime(Date.now() + 3000);
     await pressButton(CLAIM_BUTTON);
     expect(screen.getByLabelText("Month: $10 claimed, $10 left")).toBeOnTheScreen();
   });
@@ -132,6 +142,16 @@ describe("the Wallet's states", () => {
   it("says how many cards are read-only past the free limits", async () => {
     await renderApp({ wallet: createTestWallet({ cards: [{}, { ownerId: PARTNER_ID }] }) });
     expect(screen.getByText("1 card is read-only")).toBeOnTheScreen();
+  });
+
+  it("shows the renewal of a card whose fee is waived for a year", async () => {
+    const wallet = applyAction(createTestWallet(), editCard, {
+      userCardId: "card-1",
+      details: { anniversaryMonth: 7 },
+      feeChange: { amount: 0, scope: "year" },
+    });
+    await renderApp({ wallet });
+    expect(screen.getByText("No fee this year · renews in July")).toBeOnTheScreen();
   });
 
   it("lists closed cards apart", async () => {

@@ -51,7 +51,7 @@ export function BestPick({
                 )}
               </Row>
               {listDetails(row, hasMerchant).map((line) => (
-                <Text key={line} variant="caption" color="$text">
+                <Text key={line} variant="caption" color="text">
                   {line}
                 </Text>
               ))}

@@ -72,7 +72,7 @@ export function ReturnSheet({ row, onPay, onClose }: ReturnSheetProps): ReactEle
           title="Total return"
           subtitle={`${formatPercent((totalValue * 100) / amount)} back`}
           trailing={
-            <Text variant="moneyMedium" color="$success">
+            <Text variant="moneyMedium" color="success">
               {formatMoney(totalValue)}
             </Text>
           }

@@ -1,5 +1,5 @@
 import { FACE_GRADIENTS } from "@/config/design-tokens";
-import { formatMonthDay } from "@/domain/dates";
+import { URGENT_DAY_COUNT, formatMonthDay } from "@/domain/dates";
 import { formatDaysLeft } from "@/domain/text";
 import {
   type EmptyContent,
@@ -27,7 +27,6 @@ const MIN_LIST_WIDTH = 220;
 const MIN_FULL_SUMMARY_HEIGHT = 126;
 const MIN_TALL_LIST_HEIGHT = 240;
 const LIST_HEADER_HEIGHT = 24;
-const URGENT_DAY_COUNT = 7;
 
 /** Of the monospaced font, as a share of its size. The proportional fonts are narrower. */
 const CHARACTER_WIDTH = 0.6;
