@@ -22,6 +22,7 @@ jest.mock("expo-widgets", () => ({ createWidget: () => ({ updateTimeline: jest.f
 jest.mock("@expo/ui/swift-ui", () => ({}));
 jest.mock("@expo/ui/swift-ui/modifiers", () => ({}));
 jest.mock("react-native-android-widget");
+jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );

@@ -3,7 +3,7 @@ import { isBaseRate } from "./earn-rates";
 import { LIMITS } from "./limits";
 import { type Cents } from "./money";
 import { type Result } from "./result";
-import { type CatalogCard, type EarnRate, type FaceColor } from "./schemas/catalog";
+import { type CatalogCard, type FaceColor } from "./schemas/catalog";
 
 /** What the user enters for a card that is not in the catalogue. */
 export interface ProductTerms {

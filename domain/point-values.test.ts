@@ -3,12 +3,7 @@ import { applyAction, createPerk, createProduct, createTestWallet, PERK_KEY } fr
 
 import { resetPointValue, setPointValue } from "./actions/point-values";
 import { findCardPerk } from "./held-cards";
-import {
-  getCentsPerPoint,
-  listPointValues,
-  parsePointValueInput,
-  suggestCertificateValue,
-} from "./point-values";
+import { listPointValues, parsePointValueInput, suggestCertificateValue } from "./point-values";
 
 const createWalletEarning = (rewardCurrency, perks = []) =>
   createTestWallet({ cards: [{ product: createProduct({ rewardCurrency, perks }) }] });
@@ -54,7 +49,7 @@ describe("a valuation", () => {
 
   it("returns to the default on reset", () => {
     const resetWallet = applyAction(wallet, resetPointValue, { currency: "points" });
-    expect(getCentsPerPoint(resetWallet, "points", TEST_CURRENCIES)).toBe(1.5);
+    expect(getValuedCurrency(resetWallet, "points", TEST_CURRENCIES).centsPerPoint).toBe(1.5);
   });
 
   it("is refused if it cannot be stored", () => {

@@ -22,7 +22,7 @@ export function getRewardCurrency(
 }
 
 /** Returns the user's valuation of `currency`, or its default. */
-export function getCentsPerPoint(
+function getCentsPerPoint(
   wallet: Wallet,
   currency: string,
   defaults: readonly RewardCurrency[],

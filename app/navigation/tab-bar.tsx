@@ -1,5 +1,4 @@
 import { type BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import { Theme } from "@tamagui/core";
 import { LinearGradient } from "expo-linear-gradient";
 import { type ReactElement, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
@@ -10,6 +9,7 @@ import { Column, Row } from "@/shared/components/stack";
 import { Text } from "@/shared/components/text";
 import { Touchable } from "@/shared/components/touchable";
 import { TAB_BAR_HEIGHT, useTabBarOffset } from "@/shared/layout/insets";
+import { HeroTheme } from "@/shared/theme/hero-theme";
 import { useColor } from "@/shared/theme/use-color";
 
 const BAR_MARGIN = 12;
@@ -37,7 +37,7 @@ function TabDisc({ tabIndex, tabCount, children }: TabDiscProps): ReactElement {
         end={{ x: 0.9, y: 1 }}
         style={styles.discFill}
       >
-        <Theme name="hero">{children}</Theme>
+        <HeroTheme>{children}</HeroTheme>
       </LinearGradient>
     </Animated.View>
   );

@@ -1,4 +1,3 @@
-import { Theme } from "@tamagui/core";
 import { type ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { StyleSheet } from "react-native";
@@ -11,6 +10,7 @@ import { Icon } from "@/shared/components/icon";
 import { Column } from "@/shared/components/stack";
 import { Touchable } from "@/shared/components/touchable";
 import { FieldFrame } from "@/shared/forms/field-frame";
+import { HeroTheme } from "@/shared/theme/hero-theme";
 
 import { type CardForm } from "./use-card-form";
 
@@ -49,7 +49,7 @@ export function FaceColorField({ form }: { readonly form: CardForm }): ReactElem
                 borderColor={isSelected ? "$primary" : "transparent"}
               >
                 <FaceGradient faceColor={faceColor} style={styles.swatch}>
-                  <Theme name="hero">{isSelected && <Icon name="check" />}</Theme>
+                  <HeroTheme>{isSelected && <Icon name="check" />}</HeroTheme>
                 </FaceGradient>
               </Column>
             </Touchable>

@@ -1,4 +1,3 @@
-import { Theme } from "@tamagui/core";
 import { LinearGradient } from "expo-linear-gradient";
 import { memo, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
@@ -8,6 +7,7 @@ import { type FaceColor } from "@/domain/schemas/catalog";
 import { Icon } from "@/shared/components/icon";
 import { Column, Row } from "@/shared/components/stack";
 import { Text } from "@/shared/components/text";
+import { HeroTheme } from "@/shared/theme/hero-theme";
 
 interface FaceProps {
   readonly faceColor: FaceColor | undefined;
@@ -55,7 +55,7 @@ interface CardFaceProps extends FaceProps {
 /** A full-width face that grows with its content. */
 export function CardFace({ faceColor, overline, title, children }: CardFaceProps): ReactElement {
   return (
-    <Theme name="hero">
+    <HeroTheme>
       <FaceGradient faceColor={faceColor} style={styles.face}>
         <Row gap={12} alignItems="flex-start">
           <Column flex={1}>
@@ -68,7 +68,7 @@ export function CardFace({ faceColor, overline, title, children }: CardFaceProps
         </Row>
         {children}
       </FaceGradient>
-    </Theme>
+    </HeroTheme>
   );
 }
 

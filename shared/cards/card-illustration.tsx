@@ -1,10 +1,10 @@
-import { Theme } from "@tamagui/core";
 import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/shared/components/icon";
 import { ProgressBar } from "@/shared/components/progress-bar";
 import { Column, Row } from "@/shared/components/stack";
+import { HeroTheme } from "@/shared/theme/hero-theme";
 
 import { FaceGradient } from "./card-face";
 
@@ -17,7 +17,7 @@ const FACES = [
 /** Three overlapping cards, as decoration. */
 export function CardIllustration(): ReactElement {
   return (
-    <Theme name="hero">
+    <HeroTheme>
       <Column aria-hidden height={196} alignItems="center" justifyContent="center">
         {FACES.map(({ faceColor, transform }) => (
           <View key={faceColor} style={[styles.shadow, { transform }]}>
@@ -31,7 +31,7 @@ export function CardIllustration(): ReactElement {
           </View>
         ))}
       </Column>
-    </Theme>
+    </HeroTheme>
   );
 }
 

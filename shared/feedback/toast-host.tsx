@@ -1,4 +1,3 @@
-import { Theme } from "@tamagui/core";
 import { useEffect, type ReactElement } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -9,6 +8,7 @@ import { Column, Row } from "@/shared/components/stack";
 import { Text } from "@/shared/components/text";
 import { TAB_BAR_HEIGHT, useTabBarOffset } from "@/shared/layout/insets";
 import { useIsSheetOpen } from "@/shared/overlays/open-sheets";
+import { HeroTheme } from "@/shared/theme/hero-theme";
 
 import { Confetti } from "./confetti";
 import { hideToast, useToastStore, type Toast } from "./toast-store";
@@ -23,7 +23,7 @@ const TOAST_ICONS: Record<Toast["kind"], IconName> = {
 
 function ToastBar({ kind, message, action }: Toast): ReactElement {
   return (
-    <Theme name="hero">
+    <HeroTheme>
       <Row
         role="alert"
         minHeight={50}
@@ -40,7 +40,7 @@ function ToastBar({ kind, message, action }: Toast): ReactElement {
         </Text>
         {action && <TextButton label={action.label} onPress={action.onPress} />}
       </Row>
-    </Theme>
+    </HeroTheme>
   );
 }
 

@@ -6,7 +6,7 @@ import Svg, { Defs, RadialGradient, Rect, Stop } from "react-native-svg";
 import { HERO_GLOW_COLOR } from "@/config/design-tokens";
 import { useColor } from "@/shared/theme/use-color";
 
-/** Fills its parent with the teal gradient. Wrap the content over it in `<Theme name="hero">`. */
+/** Fills its parent with the teal gradient. Wrap the content over it in `<HeroTheme>`. */
 export const HeroBackground = memo(function HeroBackground(): ReactElement {
   const glowId = useId();
   const colors = [useColor("heroStart"), useColor("heroEnd")] as const;

@@ -1,9 +1,9 @@
-import { Theme } from "@tamagui/core";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Column, Row } from "@/shared/components/stack";
+import { HeroTheme } from "@/shared/theme/hero-theme";
 
 import { HeroBackground } from "./hero-background";
 import { LightStatusBar } from "./screen";
@@ -39,7 +39,7 @@ export function HeroPage({ header, actions, children }: HeroPageProps): ReactEle
     </Column>
   );
   return (
-    <Theme name="hero">
+    <HeroTheme>
       <Column flex={1} paddingTop={top}>
         <LightStatusBar />
         <HeroBackground />
@@ -59,6 +59,6 @@ export function HeroPage({ header, actions, children }: HeroPageProps): ReactEle
         </ScrollView>
         {isFooterFixed && footer}
       </Column>
-    </Theme>
+    </HeroTheme>
   );
 }

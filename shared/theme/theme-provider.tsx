@@ -8,6 +8,8 @@ import { DARK_COLORS, LIGHT_COLORS } from "@/config/design-tokens";
 import { tamaguiConfig } from "@/config/tamagui-theme";
 import { type Settings } from "@/domain/schemas/wallet";
 
+import { ColorsContext } from "./use-color";
+
 interface ThemeProviderProps {
   readonly appearance?: Settings["appearance"];
   readonly children: ReactNode;
@@ -19,6 +21,7 @@ export function ThemeProvider({
 }: ThemeProviderProps): ReactElement {
   const systemScheme = useColorScheme();
   const isDark = (appearance === "system" ? systemScheme : appearance) === "dark";
+  const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
 
   useEffect(() => {
     // Keeps the keyboard, pickers and share sheet in the same appearance as the app.
@@ -26,13 +29,13 @@ export function ThemeProvider({
   }, [appearance]);
 
   useEffect(() => {
-    void setBackgroundColorAsync((isDark ? DARK_COLORS : LIGHT_COLORS).background);
-  }, [isDark]);
+    void setBackgroundColorAsync(colors.background);
+  }, [colors]);
 
   return (
     <TamaguiProvider config={tamaguiConfig} defaultTheme={isDark ? "dark" : "light"}>
       <StatusBar style={isDark ? "light" : "dark"} />
-      {children}
+      <ColorsContext value={colors}>{children}</ColorsContext>
     </TamaguiProvider>
   );
 }

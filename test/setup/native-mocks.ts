@@ -24,3 +24,7 @@ jest.mock("@gorhom/bottom-sheet", () => jest.requireActual("@gorhom/bottom-sheet
 
 // The test renderer has no native view handles.
 jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({ findNodeHandle: () => 1 }));
+
+// jest-expo has no mock of the native modules behind Android's notification channels.
+jest.mock("expo-notifications/build/NotificationChannelManager", () => ({}));
+jest.mock("expo-notifications/build/NotificationChannelGroupManager", () => ({}));

@@ -1,4 +1,3 @@
-import { Theme } from "@tamagui/core";
 import { type ReactElement } from "react";
 
 import { useWallet } from "@/core/store/hooks";
@@ -13,6 +12,7 @@ import { HeroBackground } from "@/shared/layout/hero-background";
 import { ScreenScroll } from "@/shared/layout/screen";
 import { PremiumBadge } from "@/shared/premium/premium-badge";
 import { useRequirePremium } from "@/shared/premium/premium-gate";
+import { HeroTheme } from "@/shared/theme/hero-theme";
 
 import { ChartBar } from "./chart-bar";
 import { InsightPanel } from "./insight-panel";
@@ -25,7 +25,7 @@ const PREVIEW_CARD_COUNT = 3;
 function UnlockOffer(): ReactElement {
   const requirePremium = useRequirePremium();
   return (
-    <Theme name="hero">
+    <HeroTheme>
       <Column borderRadius="$face" overflow="hidden">
         <HeroBackground />
         <Column gap={6} padding={18}>
@@ -42,7 +42,7 @@ function UnlockOffer(): ReactElement {
           <Button label="Unlock Insights" onPress={() => requirePremium({ feature: "insights" })} />
         </Column>
       </Column>
-    </Theme>
+    </HeroTheme>
   );
 }
 

@@ -1,4 +1,3 @@
-import { Theme } from "@tamagui/core";
 import { type ReactElement } from "react";
 
 import { useServices } from "@/core/services/services";
@@ -11,6 +10,7 @@ import { showToast } from "@/shared/feedback/toast-store";
 import { HeroBackground } from "@/shared/layout/hero-background";
 import { useRequirePremium } from "@/shared/premium/premium-gate";
 import { BILLING_MESSAGES } from "@/shared/premium/use-billing-request";
+import { HeroTheme } from "@/shared/theme/hero-theme";
 
 /** Opens the Paywall for a free user, and the store's subscription page for a premium one. */
 export function PremiumCard(): ReactElement {
@@ -25,7 +25,7 @@ export function PremiumCard(): ReactElement {
   }
 
   return (
-    <Theme name="hero">
+    <HeroTheme>
       <Touchable
         onPress={isPremium ? openManagement : () => requirePremium({ feature: "upgrade" })}
       >
@@ -43,6 +43,6 @@ export function PremiumCard(): ReactElement {
           </Row>
         </Column>
       </Touchable>
-    </Theme>
+    </HeroTheme>
   );
 }

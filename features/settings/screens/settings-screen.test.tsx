@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
-import { Linking } from "react-native";
+import { StyleSheet, Linking } from "react-native";
 
-import { DARK_COLORS } from "@/config/design-tokens";
+import { DARK_COLORS, LIGHT_COLORS } from "@/config/design-tokens";
 import { addPartner } from "@/dev/samples/builders";
 import { pressButton, pressControl, renderApp, restartApp } from "@/test/render-app";
 import { createTestWallet } from "@/test/wallets";
@@ -102,7 +102,24 @@ describe("appearance", () => {
     await pressControl("radio", "Dark");
   }
 
-  it("applies at once", async () => {
+  it("applies to the surfaces of a tab that was in the background", async () => {
+    await renderSettings();
+    await selectDarkAppearance();
+    await pressControl("tab", "Wallet");
+    const fills = screen.root
+      .findAll(({ type }) => type === "View")
+      .map(({ props }) => StyleSheet.flatten(props.style)?.backgroundColor);
+    const lightFills = [
+      LIGHT_COLORS.background,
+      LIGHT_COLORS.track,
+      LIGHT_COLORS.primaryTint,
+      LIGHT_COLORS.heroStart,
+    ];
+    expect(fills).toContain(DARK_COLORS.surface);
+    expect(fills.filter((fill) => lightFills.includes(fill))).toEqual([]);
+  });
+
+  it("applies to text at once", async () => {
     await renderSettings();
     await selectDarkAppearance();
     expect(screen.getByRole("heading", { name: "Settings" })).toHaveStyle({

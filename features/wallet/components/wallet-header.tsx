@@ -1,4 +1,3 @@
-import { Theme } from "@tamagui/core";
 import { type ReactElement } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -13,6 +12,7 @@ import { Column, Row } from "@/shared/components/stack";
 import { Text } from "@/shared/components/text";
 import { HeroBackground } from "@/shared/layout/hero-background";
 import { LightStatusBar } from "@/shared/layout/screen";
+import { HeroTheme } from "@/shared/theme/hero-theme";
 
 import { TotalTile } from "./total-tile";
 import { WalletTitle } from "./wallet-title";
@@ -57,7 +57,7 @@ export function WalletHeader({
 }: WalletHeaderProps): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
-    <Theme name="hero">
+    <HeroTheme>
       <View onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}>
         <Column
           position="absolute"
@@ -85,7 +85,7 @@ export function WalletHeader({
           </Column>
         </Column>
       </View>
-    </Theme>
+    </HeroTheme>
   );
 }
 
