@@ -47,10 +47,8 @@ interface CardSources extends Pick<HeldCard, "product" | "owner" | "name" | "isR
 const NO_CLAIMS: Claim[] = [];
 
 const groupActiveClaims = memoizeByIdentity((claims: readonly Claim[]) => {
-  const claimsByPerkId = groupBy(
-    claims.filter((claim) => !claim.undone),
-    (claim) => claim.perkId,
-  );
+  const claimsByPerkId = groupBy(claims, (claim) => (claim.undone ? undefined : claim.perkId));
+  claimsByPerkId.delete(undefined);
   for (const perkClaims of claimsByPerkId.values()) {
     perkClaims.reverse().sort((first, second) => compareDates(second.claimedOn, first.claimedOn));
   }

@@ -1,6 +1,13 @@
 import { CATALOG } from "@/catalog/catalog";
 import { addCard } from "@/domain/actions/cards";
-import { addDays, addMonths, countDaysLeft, getEarlierDate, type LocalDate } from "@/domain/dates";
+import {
+  addDays,
+  addMonths,
+  compareDates,
+  countDaysLeft,
+  getEarlierDate,
+  type LocalDate,
+} from "@/domain/dates";
 import { isPerkTracked, listHeldCards, type HeldCard } from "@/domain/held-cards";
 import { listPerkPeriods } from "@/domain/perk-periods";
 import { listStandardPerks } from "@/domain/product-value";
@@ -57,6 +64,10 @@ function createClaims(
   });
 }
 
+function compareByEntryOrder(first: Claim, second: Claim): number {
+  return compareDates(first.claimedOn, second.claimedOn);
+}
+
 /** Returns a premium two-person wallet of credit-heavy catalogue cards with three years of claims. */
 export function createRandomWallet({
   seed,
@@ -86,7 +97,8 @@ export function createRandomWallet({
   const cards = listHeldCards(wallet);
   const cardOptions = { claimCount: Math.round(claimCount / cardCount), today };
   const claimLists = cards.map(
-    (card) => [card.id, createClaims(card, cardOptions, getRandom)] as const,
+    (card) =>
+      [card.id, createClaims(card, cardOptions, getRandom).sort(compareByEntryOrder)] as const,
   );
   return {
     ...wallet,

@@ -1,8 +1,9 @@
 import { FlashList, useFlashListContext } from "@shopify/flash-list";
-import { type ReactElement, type ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 
 import { GUTTER, RADII } from "@/config/design-tokens";
+import { memoizeLatest } from "@/domain/collections";
 import { Column } from "@/shared/components/stack";
 import { useColor } from "@/shared/theme/use-color";
 
@@ -16,6 +17,7 @@ export interface ListSection<Item> {
 interface GroupedListProps<Item, Section extends ListSection<Item>> {
   readonly sections: readonly (Section & ListSection<Item>)[];
   readonly getItemKey: (item: Item) => string;
+  /** While this function and an item keep their identity, that row is not rendered again. */
   readonly renderItem: (item: Item) => ReactNode;
   readonly renderSectionHeader: (section: Section) => ReactNode;
   /** Scrolls with the list and, unlike the rows, has no gutter. */
@@ -25,14 +27,44 @@ interface GroupedListProps<Item, Section extends ListSection<Item>> {
   readonly empty?: ReactNode;
 }
 
-type Cell<Item, Section> =
-  | { readonly type: "header"; readonly section: Section }
-  | {
-      readonly type: "item";
-      readonly item: Item;
-      readonly isFirst: boolean;
-      readonly isLast: boolean;
-    };
+interface Cell {
+  readonly key: string;
+  readonly type: "header" | "row";
+  readonly render: () => ReactElement;
+}
+
+interface RowOptions<Item> {
+  readonly key: string;
+  readonly isFirst: boolean;
+  readonly isLast: boolean;
+  readonly backgroundColor: string;
+  readonly borderColor: string;
+  readonly renderItem: (item: Item) => ReactNode;
+}
+
+function createRowCell<Item>(
+  item: Item,
+  { key, isFirst, isLast, renderItem, ...colors }: RowOptions<Item>,
+): Cell {
+  return {
+    key,
+    type: "row",
+    render: () => (
+      <View style={[styles.row, colors, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+        {renderItem(item)}
+      </View>
+    ),
+  };
+}
+
+function areOptionsEqual<Item>(first: RowOptions<Item>, second: RowOptions<Item>): boolean {
+  const secondValues = Object.values(second);
+  return Object.values(first).every((value, index) => value === secondValues[index]);
+}
+
+function renderCell({ item }: { readonly item: Cell }): ReactElement {
+  return item.render();
+}
 
 /** Drops a layout event that arrives after its cell was removed, on which FlashList throws. */
 function CellContainer({
@@ -47,7 +79,7 @@ function CellContainer({
 }
 
 /** A virtualised screen body whose sections look like `ListGroup`s. */
-export function GroupedList<Item, Section extends ListSection<Item>>({
+export function GroupedList<Item extends object, Section extends ListSection<Item>>({
   sections,
   getItemKey,
   renderItem,
@@ -57,39 +89,32 @@ export function GroupedList<Item, Section extends ListSection<Item>>({
   empty,
 }: GroupedListProps<Item, Section>): ReactElement {
   const paddingBottom = useScrollPaddingBottom();
-  const rowColors = { backgroundColor: useColor("surface"), borderColor: useColor("border") };
-  const cells = sections.flatMap((section): Cell<Item, Section>[] => [
-    { type: "header", section },
-    ...section.items.map((item, index) => ({
-      type: "item" as const,
-      item,
-      isFirst: index === 0,
-      isLast: index === section.items.length - 1,
-    })),
+  const backgroundColor = useColor("surface");
+  const borderColor = useColor("border");
+  const [getRowCell] = useState(() => memoizeLatest(createRowCell<Item>, areOptionsEqual));
+  const cells = sections.flatMap((section): Cell[] => [
+    {
+      key: `header:${section.key}`,
+      type: "header",
+      render: () => <View style={styles.sectionHeader}>{renderSectionHeader(section)}</View>,
+    },
+    ...section.items.map((item, index) =>
+      getRowCell(item, {
+        key: getItemKey(item),
+        isFirst: index === 0,
+        isLast: index === section.items.length - 1,
+        backgroundColor,
+        borderColor,
+        renderItem,
+      }),
+    ),
   ]);
   return (
     <FlashList
       data={cells}
-      getItemType={(cell) => cell.type}
-      keyExtractor={(cell) =>
-        cell.type === "header" ? `header:${cell.section.key}` : getItemKey(cell.item)
-      }
-      renderItem={({ item: cell }) =>
-        cell.type === "header" ? (
-          <View style={styles.sectionHeader}>{renderSectionHeader(cell.section)}</View>
-        ) : (
-          <View
-            style={[
-              styles.row,
-              rowColors,
-              cell.isFirst && styles.firstRow,
-              cell.isLast && styles.lastRow,
-            ]}
-          >
-            {renderItem(cell.item)}
-          </View>
-        )
-      }
+      getItemType={({ type }) => type}
+      keyExtractor={({ key }) => key}
+      renderItem={renderCell}
       CellRendererComponent={CellContainer}
       ListHeaderComponent={header}
       ListFooterComponent={

@@ -10,13 +10,11 @@ import { EmptyState } from "@/shared/components/empty-state";
 import { SectionHeader } from "@/shared/components/list";
 import { Text } from "@/shared/components/text";
 import { GroupedList } from "@/shared/layout/grouped-list";
-import { CreditRow } from "@/shared/perks/credit-row";
 import { getPeriodKey } from "@/shared/perks/perk-labels";
 
 import { type CreditListProps } from "./list-props";
 import { SectionTotal } from "./section-total";
 import { usePeriodSections } from "../hooks/use-period-sections";
-import { describeCredit } from "../model/credit-text";
 
 const MONTH_COUNT = 12;
 
@@ -29,7 +27,7 @@ export function MissedList({ perks, noResults, onViewChange }: CreditListProps):
       listEndedPeriods(wallet, { start: addMonths(today, -MONTH_COUNT), end: addDays(today, -1) }),
     [wallet, today],
   );
-  const { sections, retainPeriod } = usePeriodSections(periods, perks);
+  const { sections, renderRow } = usePeriodSections(periods, perks);
   const hint = (
     <Text variant="caption" paddingHorizontal={GUTTER} paddingTop={8}>
       From the last {MONTH_COUNT} months. Used one after all? Log it.
@@ -40,9 +38,7 @@ export function MissedList({ perks, noResults, onViewChange }: CreditListProps):
       header={sections.length > 0 ? hint : undefined}
       sections={[...sections].reverse()}
       getItemKey={getPeriodKey}
-      renderItem={(period) => (
-        <CreditRow period={period} subtitle={describeCredit(period)} onClaimed={retainPeriod} />
-      )}
+      renderItem={renderRow}
       renderSectionHeader={({ deadline, items }) =>
         deadline && (
           <SectionHeader title={`Ended ${formatShortDate(deadline, today)}`}>

@@ -8,7 +8,6 @@ import { Button } from "@/shared/components/button";
 import { EmptyState } from "@/shared/components/empty-state";
 import { SectionHeader } from "@/shared/components/list";
 import { GroupedList } from "@/shared/layout/grouped-list";
-import { CreditRow } from "@/shared/perks/credit-row";
 import { DeadlineBadge } from "@/shared/perks/deadline-badge";
 import { getPeriodKey } from "@/shared/perks/perk-labels";
 
@@ -16,7 +15,6 @@ import { NoTrackedCredits } from "./empty-states";
 import { type CreditListProps } from "./list-props";
 import { SectionTotal } from "./section-total";
 import { usePeriodSections, type PeriodSection } from "../hooks/use-period-sections";
-import { describeCredit } from "../model/credit-text";
 
 const MAX_COUNTDOWN_DAY_COUNT = 31;
 
@@ -68,7 +66,7 @@ export function OpenList({ perks, noResults, onViewChange }: CreditListProps): R
     () => [...listCurrentPeriods(wallet, today), ...listMultiYearPeriods(wallet, today)],
     [wallet, today],
   );
-  const { sections, retainPeriod } = usePeriodSections(periods, perks);
+  const { sections, renderRow } = usePeriodSections(periods, perks);
   const emptyState =
     periods.length > 0 ? (
       <AllClaimed periods={periods} onShowClaims={() => onViewChange("claimed")} />
@@ -79,9 +77,7 @@ export function OpenList({ perks, noResults, onViewChange }: CreditListProps): R
     <GroupedList
       sections={sections}
       getItemKey={getPeriodKey}
-      renderItem={(period) => (
-        <CreditRow period={period} subtitle={describeCredit(period)} onClaimed={retainPeriod} />
-      )}
+      renderItem={renderRow}
       renderSectionHeader={(section) => <DeadlineHeader section={section} />}
       empty={noResults ?? emptyState}
     />

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, type ReactElement } from "react";
+import { type ReactElement } from "react";
 
 import { addDays, formatDate, formatMonthName } from "@/domain/dates";
 import { getRegularFee } from "@/domain/fee-entry";
@@ -35,11 +35,7 @@ function describeStatus({ card, feeYear }: CardSummary): string | undefined {
     : undefined;
 }
 
-export const CardRow = memo(function CardRow({
-  summary,
-}: {
-  readonly summary: CardSummary;
-}): ReactElement {
+export function CardRow({ summary }: { readonly summary: CardSummary }): ReactElement {
   const navigation = useNavigation();
   const { card, captured, fee } = summary;
   const isCovered = fee > 0 && summary.verdict === "keep";
@@ -85,4 +81,4 @@ export const CardRow = memo(function CardRow({
       </Row>
     </Touchable>
   );
-});
+}

@@ -13,7 +13,7 @@ import { DeadlineBadge } from "@/shared/perks/deadline-badge";
 import { getPeriodKey } from "@/shared/perks/perk-labels";
 import { useVisiblePeriods } from "@/shared/perks/use-visible-periods";
 
-const OPEN_ROW_COUNT = 2;
+const MIN_ROW_COUNT = 2;
 
 function AllClaimedBanner({ periods }: { readonly periods: readonly PerkPeriod[] }): ReactElement {
   const today = useToday();
@@ -30,7 +30,7 @@ function AllClaimedBanner({ periods }: { readonly periods: readonly PerkPeriod[]
   );
 }
 
-/** The credits that can be claimed and expire first. Claiming one adds the next below it. */
+/** The credits that can be claimed and expire first. Once all are claimed, the next is added. */
 export function ExpiringCredits({
   periods,
 }: {
@@ -51,14 +51,14 @@ export function ExpiringCredits({
     <>
       <SectionHeader title="Expiring next" badge={<DeadlineBadge deadline={nextDeadline} />}>
         <TextButton
-          label={openCount > OPEN_ROW_COUNT ? `See all ${openCount}` : "See all"}
+          label={openCount > MIN_ROW_COUNT ? `See all ${openCount}` : "See all"}
           onPress={() =>
             navigation.navigate("Tabs", { screen: "Credits", params: { view: "open" } })
           }
         />
       </SectionHeader>
       <ListGroup>
-        {visiblePeriods.slice(0, OPEN_ROW_COUNT + claimedRowCount).map((period) => (
+        {visiblePeriods.slice(0, Math.max(MIN_ROW_COUNT, claimedRowCount + 1)).map((period) => (
           <CreditRow
             key={getPeriodKey(period)}
             period={period}

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 
 import { formatMoney } from "@/domain/money";
+import { type CardSummary } from "@/domain/wallet-summary";
 import { SectionHeader } from "@/shared/components/list";
 import { Column } from "@/shared/components/stack";
 import { Text } from "@/shared/components/text";
@@ -12,6 +13,10 @@ import { ExpiringCredits } from "../components/expiring-credits";
 import { WalletBanners } from "../components/wallet-banners";
 import { StatusBarBackdrop, WalletHeader } from "../components/wallet-header";
 import { useWalletScreen } from "../hooks/use-wallet-screen";
+
+function renderCardRow(summary: CardSummary): ReactElement {
+  return <CardRow summary={summary} />;
+}
 
 export function WalletScreen(): ReactElement {
   const { totals, currentPeriods, sections } = useWalletScreen();
@@ -37,7 +42,7 @@ export function WalletScreen(): ReactElement {
         }
         sections={sections}
         getItemKey={({ id }) => id}
-        renderItem={(summary) => <CardRow summary={summary} />}
+        renderItem={renderCardRow}
         renderSectionHeader={({ title, totalFee }) => (
           <SectionHeader title={title}>
             {totalFee > 0 && <Text variant="caption">{formatMoney(totalFee)} in fees</Text>}

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState, type ReactElement } from "react";
+import { useCallback, useState, type ReactElement } from "react";
 
 import { type CardReturn } from "@/domain/card-ranking";
 import { TextButton } from "@/shared/components/button";
@@ -14,7 +14,7 @@ import { ResultRow } from "./result-row";
 import { ReturnSheet } from "./return-sheet";
 import { usePayment } from "../hooks/use-payment";
 import { usePurchaseForm } from "../hooks/use-purchase-form";
-import { useResults } from "../hooks/use-results";
+import { useResults, type ResultItem } from "../hooks/use-results";
 
 function RewardLinks(): ReactElement {
   const navigation = useNavigation();
@@ -32,6 +32,10 @@ export function PurchaseResults({ title }: { readonly title: ReactElement }): Re
   const { rows, highestTotalRow, elsewhereRow, sections } = useResults(form.purchase);
   const { paidRow, payWithCard } = usePayment(form.draft);
   const [openRow, setOpenRow] = useState<CardReturn>();
+  const renderRow = useCallback(
+    (item: ResultItem) => <ResultRow item={item} onOpenReturn={setOpenRow} />,
+    [],
+  );
   const [bestRow] = rows;
   return (
     <>
@@ -60,7 +64,7 @@ export function PurchaseResults({ title }: { readonly title: ReactElement }): Re
         }
         sections={paidRow ? [] : sections}
         getItemKey={({ key }) => key}
-        renderItem={(item) => <ResultRow item={item} onOpenReturn={setOpenRow} />}
+        renderItem={renderRow}
         renderSectionHeader={(section) => (
           <SectionHeader title={section.title}>
             {section.action && <TextButton {...section.action} />}

@@ -72,14 +72,15 @@ export function usePurchaseForm(): PurchaseForm {
   const amount = INCOMPLETE_AMOUNT.test(amountText) ? undefined : parseMoneyInput(amountText);
   const merchantKey = normalizeText(merchantText);
   const merchant = findMerchant(merchants, merchantText);
+  const category = resolveCategory(draft, merchant);
+  const cents = amount?.ok ? amount.value : undefined;
+  const purchase = useMemo(
+    () => ({ date, category, merchantKey, amount: cents }),
+    [date, category, merchantKey, cents],
+  );
   return {
     draft,
-    purchase: {
-      date,
-      category: resolveCategory(draft, merchant),
-      merchantKey,
-      amount: amount?.ok ? amount.value : undefined,
-    },
+    purchase,
     amountError: amount?.ok === false ? amount.error.message : undefined,
     merchant,
     suggestions: draft.isSuggesting ? suggestMerchants(merchants, merchantText) : [],

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useDeferredValue, useMemo, useState } from "react";
 
 import { REWARD_CURRENCIES } from "@/catalog/catalog";
 import { useWallet } from "@/core/store/hooks";
@@ -74,15 +74,16 @@ function getRankedResults(wallet: Wallet, purchase: Required<Purchase>): Results
   };
 }
 
-export function useResults(purchase: Purchase): Results {
-  const wallet = useWallet();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const { amount } = purchase;
+interface CreditToggle {
+  readonly isExpanded: boolean;
+  readonly setIsExpanded: (isExpanded: boolean) => void;
+}
 
-  if (amount !== undefined) {
-    return getRankedResults(wallet, { ...purchase, amount });
-  }
-
+function getResultsWithoutAmount(
+  wallet: Wallet,
+  purchase: Purchase,
+  { isExpanded, setIsExpanded }: CreditToggle,
+): Results {
   const credits = listWalletCredits(wallet, purchase);
   const toggleAction = {
     label: isExpanded ? "See fewer" : `See all ${credits.length}`,
@@ -106,4 +107,17 @@ export function useResults(purchase: Purchase): Results {
     })),
   };
   return { rows: [], sections: [creditSection, cardSection].filter(hasItems) };
+}
+
+export function useResults(purchase: Purchase): Results {
+  const wallet = useWallet();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const results = useMemo(() => {
+    const { amount } = purchase;
+    return amount === undefined
+      ? getResultsWithoutAmount(wallet, purchase, { isExpanded, setIsExpanded })
+      : getRankedResults(wallet, { ...purchase, amount });
+  }, [wallet, purchase, isExpanded]);
+  // A keystroke draws the fields and the best pick first; the other rows follow.
+  return { ...results, sections: useDeferredValue(results.sections) };
 }

@@ -1,9 +1,14 @@
+import { useCallback, type ReactElement } from "react";
+
 import { groupBy } from "@/domain/collections";
 import { type LocalDate } from "@/domain/dates";
 import { type CardPerk } from "@/domain/held-cards";
 import { isMultiYear, type PerkPeriod } from "@/domain/perk-periods";
 import { type ListSection } from "@/shared/layout/grouped-list";
+import { CreditRow } from "@/shared/perks/credit-row";
 import { useVisiblePeriods } from "@/shared/perks/use-visible-periods";
+
+import { describeCredit } from "../model/credit-text";
 
 export interface PeriodSection extends ListSection<PerkPeriod> {
   /** Null for multi-year perks, which never expire. */
@@ -12,7 +17,7 @@ export interface PeriodSection extends ListSection<PerkPeriod> {
 
 interface PeriodSections {
   readonly sections: readonly PeriodSection[];
-  readonly retainPeriod: (period: PerkPeriod) => void;
+  readonly renderRow: (period: PerkPeriod) => ReactElement;
 }
 
 /** Groups by deadline, in order, the open or just claimed `periods` that belong to `perks`. */
@@ -32,5 +37,11 @@ export function usePeriodSections(
     deadline,
     items,
   }));
-  return { sections, retainPeriod };
+  const renderRow = useCallback(
+    (period: PerkPeriod) => (
+      <CreditRow period={period} subtitle={describeCredit(period)} onClaimed={retainPeriod} />
+    ),
+    [retainPeriod],
+  );
+  return { sections, renderRow };
 }
