@@ -89,9 +89,13 @@ function getCaptureHistory(cards: readonly HeldCard[], today: LocalDate): Captur
     start: addMonths(currentMonth.start, 1 - HISTORY_MONTH_COUNT),
     end: currentMonth.end,
   };
-  const months = listPeriodWindows({ period: "monthly", resetBasis: "calendar" }, {}, range).map(
-    ({ start }) => getCapturedMonth(cards, start),
-  );
+  const windows = listPeriodWindows({ period: "monthly", resetBasis: "calendar" }, {}, range);
+  // Card by card, so that a large wallet's claims are read from memory once, not once a month.
+  const cardTotals = cards.map((card) => windows.map((window) => sumCardClaims(card, window)));
+  const months = windows.map((window, index) => ({
+    ...window,
+    captured: sumBy(cardTotals, (totals) => totals[index] ?? 0),
+  }));
   return {
     ...range,
     captured: sumCaptured(months),
