@@ -58,6 +58,25 @@ function SheetHandle(): ReactElement {
   );
 }
 
+function SheetBackdrop({
+  onPress,
+  ...backdropProps
+}: BottomSheetBackdropProps & { readonly onPress: () => void }): ReactElement {
+  return (
+    <BottomSheetBackdrop
+      {...backdropProps}
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+      // Every built-in behavior moves the sheet, which is for `onClose` to decide.
+      pressBehavior="none"
+    >
+      <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onPress} />
+    </BottomSheetBackdrop>
+  );
+}
+
 interface SheetLayerProps extends PropsWithChildren {
   readonly sheetId: string;
   readonly onClosedTouch: () => void;
@@ -139,22 +158,7 @@ export function Sheet(props: SheetProps): ReactElement {
 
   const renderBackdrop = useCallback(
     (backdropProps: BottomSheetBackdropProps) => (
-      <BottomSheetBackdrop
-        {...backdropProps}
-        accessible={false}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        opacity={0.6}
-        // Every built-in behavior moves the sheet, which is for `onClose` to decide.
-        pressBehavior="none"
-      >
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          style={StyleSheet.absoluteFill}
-          onPress={() => onCloseRef.current?.()}
-        />
-      </BottomSheetBackdrop>
+      <SheetBackdrop {...backdropProps} onPress={() => onCloseRef.current?.()} />
     ),
     [],
   );
