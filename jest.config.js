@@ -43,7 +43,8 @@ module.exports = {
     createPlatformProject("android"),
   ],
   testTimeout: 60_000,
-  workerIdleMemoryLimit: "3GB",
+  // A worker with a larger heap takes longer to exit than Jest allows.
+  workerIdleMemoryLimit: "512MB",
   collectCoverageFrom: [
     "index.ts",
     "{app,catalog,config,core,domain,features,modules,shared}/**/*.{ts,tsx}",

@@ -3,7 +3,12 @@ import { applyAction, createPerk, createProduct, createTestWallet, PERK_KEY } fr
 
 import { resetPointValue, setPointValue } from "./actions/point-values";
 import { findCardPerk } from "./held-cards";
-import { listPointValues, parsePointValueInput, suggestCertificateValue } from "./point-values";
+import {
+  getValuedCurrency,
+  listPointValues,
+  parsePointValueInput,
+  suggestCertificateValue,
+} from "./point-values";
 
 const createWalletEarning = (rewardCurrency, perks = []) =>
   createTestWallet({ cards: [{ product: createProduct({ rewardCurrency, perks }) }] });
