@@ -14,6 +14,11 @@ export function requirePerson(wallet: Wallet, personId: string): Result<Person> 
     : createFailure("not-found", "This person is no longer in your household");
 }
 
+export const REMINDER_TIMING_LOCKED = createFailure(
+  "premium-required",
+  "Custom reminder timing needs Premium",
+);
+
 export function requireCard(wallet: Wallet, userCardId: string): Result<HeldCard> {
   const card = findHeldCard(wallet, userCardId);
   return card

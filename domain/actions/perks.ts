@@ -8,7 +8,7 @@ import { type ResetBasis } from "../schemas/catalog";
 import { type PerkState, type TrackingMode } from "../schemas/wallet";
 import { type ActionContext, type PerkKey, type Wallet } from "../wallet";
 import { applyAutoClaims } from "./auto-claims";
-import { checkPositiveAmount, requireEditablePerk } from "./guards";
+import { checkPositiveAmount, requireEditablePerk, REMINDER_TIMING_LOCKED } from "./guards";
 import { recordTermChanges } from "./term-changes";
 import { patchPerkState } from "./updates";
 
@@ -31,7 +31,7 @@ export function setReminderOffset(
 ): Result<Wallet> {
   return isPremium(wallet)
     ? patchPerkState(wallet, input, { reminderOffsetDays: input.dayCount })
-    : createFailure("premium-required", "Custom reminder timing needs Premium");
+    : REMINDER_TIMING_LOCKED;
 }
 
 /** Returns whether a period of an ignored perk ended while it was locked or ignored. */

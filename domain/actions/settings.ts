@@ -1,14 +1,14 @@
 import { isPremium } from "../free-tier";
-import { createFailure, createSuccess, mapResult, type Result } from "../result";
+import { createSuccess, mapResult, type Result } from "../result";
 import { settingsSchema, type Settings } from "../schemas/wallet";
 import { type ActionContext, type Wallet } from "../wallet";
 import { applyAutoClaims } from "./auto-claims";
-import { checkStorable } from "./guards";
+import { checkStorable, REMINDER_TIMING_LOCKED } from "./guards";
 
 /** Merges `changes` into the settings. Returns `wallet` itself when no value differs. */
 export function updateSettings(wallet: Wallet, changes: Partial<Settings>): Result<Wallet> {
   if (changes.defaultReminderDays !== undefined && !isPremium(wallet)) {
-    return createFailure("premium-required", "Custom reminder timing needs Premium");
+    return REMINDER_TIMING_LOCKED;
   }
   const settings = { ...wallet.settings, ...changes };
   if (JSON.stringify(settings) === JSON.stringify(wallet.settings)) {

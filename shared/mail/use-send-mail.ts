@@ -5,6 +5,8 @@ import { useServices } from "@/core/services/services";
 import { showToast } from "@/shared/feedback/toast-store";
 import { requestConfirmation } from "@/shared/overlays/confirmation";
 
+export const MISSING_CARD_SUBJECT = "Earnback: missing card";
+
 async function copyAddress(address: string): Promise<void> {
   const isCopied = await setStringAsync(address).catch(() => false);
   showToast(

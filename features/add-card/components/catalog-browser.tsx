@@ -11,7 +11,7 @@ import { Column, Row } from "@/shared/components/stack";
 import { SearchField } from "@/shared/forms/text-field";
 import { GroupedList, type ListSection } from "@/shared/layout/grouped-list";
 import { ScreenFooter } from "@/shared/layout/screen";
-import { useSendMail } from "@/shared/mail/use-send-mail";
+import { MISSING_CARD_SUBJECT, useSendMail } from "@/shared/mail/use-send-mail";
 
 import { CatalogRow } from "./catalog-row";
 import { NoResults } from "./no-results";
@@ -84,7 +84,7 @@ export function CatalogBrowser({
       />
       <ScreenFooter>
         <Row marginVertical={-6} columnGap={16} flexWrap="wrap" justifyContent="space-between">
-          <TextButton label="Card missing?" onPress={() => sendMail("Earnback: missing card")} />
+          <TextButton label="Card missing?" onPress={() => sendMail(MISSING_CARD_SUBJECT)} />
           <TextButton icon="plus" label="Create your own" onPress={createCard} />
         </Row>
       </ScreenFooter>

@@ -3,7 +3,7 @@ import { type ReactElement } from "react";
 
 import { ListGroup, MenuRow } from "@/shared/components/list";
 import { showToast } from "@/shared/feedback/toast-store";
-import { useSendMail } from "@/shared/mail/use-send-mail";
+import { MISSING_CARD_SUBJECT, useSendMail } from "@/shared/mail/use-send-mail";
 import {
   BILLING_MESSAGES,
   useBillingRequest,
@@ -33,7 +33,7 @@ export function HelpSection(): ReactElement {
         icon="credit-card-plus-outline"
         label="Card missing?"
         trailingIcon="arrow-top-right"
-        onPress={() => sendMail("Earnback: missing card")}
+        onPress={() => sendMail(MISSING_CARD_SUBJECT)}
       />
       <MenuRow
         icon="restore"
