@@ -33,7 +33,7 @@ it("keeps the verdict provisional while a certificate is unused", () => {
     perks: [createPerk({ amount: 0, period: "annual", certificate: { useCount: 1 } })],
   });
   expect(getOutlook(wallet, "2027-12-31")).toMatchObject({
-    canCoverFee: false,
+    shortfall: 25_000,
     isVerdictProvisional: true,
   });
 });

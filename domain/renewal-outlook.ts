@@ -14,8 +14,6 @@ export interface RenewalOutlook {
   readonly nextFee: Cents;
   /** What can still be claimed before `renewsOn`. */
   readonly claimable: Cents;
-  /** Whether captured plus `claimable` covers this fee year's fee. */
-  readonly canCoverFee: boolean;
   /** What is still missing from the fee after everything claimable, or 0. */
   readonly shortfall: Cents;
   readonly hasUnusedCertificate: boolean;
@@ -32,7 +30,6 @@ export function getRenewalOutlook(summary: CardSummary, today: LocalDate): Renew
     .flatMap((perk) => listPerkPeriods(card, perk, { start: today, end: feeYear.end }));
   const claimable = sumRemaining(periods);
   const shortfall = Math.max(0, summary.fee - summary.captured - claimable);
-  const canCoverFee = shortfall === 0;
   const hasUnusedCertificate = periods.some((period) => period.remainingUseCount > 0);
   const renewsOn = getRenewalDate(card, feeYear.start);
   const lastYear = getFeeYearResult(card, getFeeYear(card, addDays(feeYear.start, -1)));
@@ -41,10 +38,9 @@ export function getRenewalOutlook(summary: CardSummary, today: LocalDate): Renew
     renewsOn,
     nextFee: getPaidFee(card, getFeeYear(card, renewsOn)),
     claimable,
-    canCoverFee,
     shortfall,
     hasUnusedCertificate,
-    isVerdictProvisional: summary.verdict !== "keep" && (canCoverFee || hasUnusedCertificate),
+    isVerdictProvisional: summary.verdict !== "keep" && (shortfall === 0 || hasUnusedCertificate),
     lastYear: wasLastYearTracked ? lastYear : undefined,
   };
 }

@@ -8,7 +8,7 @@ function describeCoverage(summary: CardSummary, outlook: RenewalOutlook): string
   if (summary.verdict === "keep") {
     return summary.fee > 0 ? ". The fee is already covered." : ".";
   }
-  if (outlook.canCoverFee) {
+  if (outlook.shortfall === 0) {
     return ", enough to cover the fee.";
   }
   const shortfall = formatMoney(outlook.shortfall);

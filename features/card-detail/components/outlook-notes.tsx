@@ -33,7 +33,7 @@ function createClaimableNote(
     return undefined;
   }
   const sentence = describeOutlook(summary, outlook, today);
-  return outlook.canCoverFee
+  return outlook.shortfall === 0
     ? { ...sentence, icon: "trending-up", iconColor: "success" }
     : { ...sentence, icon: "trending-down", iconColor: "warning" };
 }

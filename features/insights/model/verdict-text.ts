@@ -9,7 +9,7 @@ function abbreviateCoverage(summary: CardSummary, outlook: RenewalOutlook): stri
   if (summary.verdict === "keep") {
     return "";
   }
-  if (outlook.canCoverFee) {
+  if (outlook.shortfall === 0) {
     return ", enough to cover the fee";
   }
   const shortfall = formatMoney(outlook.shortfall);
