@@ -1,10 +1,10 @@
-import { wasClosedOn } from "./card-closures";
 import { memoizeLatest } from "./collections";
-import { addDays, compareDates, getLaterDate, type DateWindow, type LocalDate } from "./dates";
+import { addDays, compareDates, type DateWindow, type LocalDate } from "./dates";
 import { isPerkTracked, listHeldCards, listTrackedPerks, type HeldCard } from "./held-cards";
 import { getFeeYear } from "./periods";
 import { getPerkPeriod, isMultiYear, listPerkPeriods, type PerkPeriod } from "./perk-periods";
 import { type Claim } from "./schemas/wallet";
+import { wasTrackedAtEnd } from "./tracking-history";
 import { type PerkKey, type Wallet } from "./wallet";
 
 /** Orders by deadline, then by full value, so that a claim does not move its row. */
@@ -45,10 +45,7 @@ export function listMultiYearPeriods(wallet: Wallet, today: LocalDate): PerkPeri
 /** Lists the periods, used or not, that ended in `range` while their perk was tracked. */
 export function listEndedPeriods(wallet: Wallet, range: DateWindow): PerkPeriod[] {
   return listTrackedPeriods(wallet, range).filter(
-    ({ card, perk, end }) =>
-      end <= range.end &&
-      end >= getLaterDate(card.addedOn, perk.state.termsChangedOn) &&
-      !wasClosedOn(card, end),
+    (period) => period.end <= range.end && wasTrackedAtEnd(period),
   );
 }
 

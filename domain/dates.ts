@@ -83,5 +83,10 @@ export function formatMonthName(date: LocalDate): string {
   return formatDate(date, "MMMM");
 }
 
+/** Formats a `month` from 1 to 12 as its name. */
+export function formatMonthNumber(month: number): string {
+  return formatMonthName(addMonths("2000-01-01", month - 1));
+}
+
 /** A deadline at most this many days away is shown as urgent. */
 export const URGENT_DAY_COUNT = 7;

@@ -6,9 +6,11 @@ import { createMemoryStorage } from "@/dev/stand-ins/memory-storage";
 import { parseBackup, serializeBackup } from "@/domain/backup";
 import { walletDocumentSchema } from "@/domain/schemas/wallet";
 import { summarizeWallet } from "@/domain/wallet-summary";
+import historyBackup from "@/test/fixtures/backup-v1-history.json";
 import minimalBackup from "@/test/fixtures/backup-v1-minimal.json";
 import backup from "@/test/fixtures/backup-v1.json";
 import storedValues from "@/test/fixtures/storage-v1.json";
+import { listMissedDeadlines } from "@/test/queries";
 import { reopenWallet, storeWallet } from "@/test/stored-wallets";
 
 const TODAY = "2027-04-20";
@@ -60,8 +62,12 @@ it("opens a version 1 backup that has only the required fields", () => {
   ]);
 });
 
-it("has a fixture that uses every field name of the format", () => {
-  const usedNames = new Set(listEntries(backup).map(([key]) => key));
+it("opens a version 1 backup with the past terms and ignored spans of a perk", () => {
+  expect(listMissedDeadlines(openBackup(historyBackup), TODAY)).toEqual(["2027-01-31"]);
+});
+
+it("has fixtures that use every field name of the format", () => {
+  const usedNames = new Set(listEntries([backup, historyBackup]).map(([key]) => key));
   const fieldNames = listEntries(z.toJSONSchema(walletDocumentSchema, { io: "input" }))
     .filter(([key]) => key === "properties")
     .flatMap(([, properties]) => Object.keys(properties));

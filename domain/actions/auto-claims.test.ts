@@ -1,11 +1,19 @@
 import { createContext, unwrapResult } from "@/dev/samples/builders";
 import { summarizeFirstCard } from "@/test/queries";
-import { addClaims, applyAction, createPerk, createTestWallet, PERK_KEY } from "@/test/wallets";
+import {
+  addClaims,
+  applyAction,
+  createPerk,
+  createProduct,
+  createTestWallet,
+  PERK_KEY,
+} from "@/test/wallets";
 
 import { applyAutoClaims } from "./auto-claims";
 import { closeCard, editCard, reopenCard } from "./cards";
 import { undoClaim } from "./claims";
-import { setTrackingMode } from "./perks";
+import { correctPerk, setTrackingMode } from "./perks";
+import { refreshWallet } from "./refresh-wallet";
 import { updateSettings } from "./settings";
 
 const perks = [createPerk({ amount: 2500 })];
@@ -131,4 +139,61 @@ it("claims the current period when switched on after its periods moved while it 
     today,
   });
   expect(listClaimDates(enableAuto(editedWallet, { today }))).toEqual(["2027-01-09", today]);
+});
+
+describe("a $15 credit that is $35 in December", () => {
+  const terms = { amount: 1500, monthAmounts: { 12: 3500 } };
+  const manualWallet = createTestWallet({ perks: [createPerk(terms)] });
+  const enableInNovember = (amount, wallet = manualWallet) =>
+    enableAuto(wallet, { amount, today: "2027-11-09" });
+  const correctAmount = (wallet, amount) =>
+    applyAction(wallet, correctPerk, { ...PERK_KEY, amount, today: "2027-11-20" });
+  const listAmounts = (wallet) =>
+    listClaims(wallet)
+      .filter(({ undone }) => !undone)
+      .map(({ amount }) => amount);
+
+  it("is claimed in full each month when set to its usual amount", () => {
+    expect(listAmounts(launchOn(enableInNovember(1500), "2028-01-05"))).toEqual([1500, 3500, 1500]);
+  });
+
+  it("is claimed in full when switched on in December", () => {
+    expect(listAmounts(enableAuto(manualWallet, { amount: 1500, today: "2027-12-09" }))).toEqual([
+      3500,
+    ]);
+  });
+
+  it.each([1000, 2000])("follows a correction to %d cents from the current period", (amount) => {
+    const wallet = correctAmount(enableInNovember(1500), amount);
+    expect(listAmounts(launchOn(wallet, "2027-12-05"))).toEqual([amount, amount]);
+  });
+
+  it("follows a catalogue price from the current period", () => {
+    const catalog = [createProduct({ catalogVersion: 2, perks: [createPerk({ amount: 2000 })] })];
+    const wallet = refreshWallet(enableInNovember(1500), catalog, createContext("2028-01-05"));
+    expect(listAmounts(launchOn(wallet, "2028-02-05"))).toEqual([1500, 3500, 2000, 2000]);
+  });
+
+  it("leaves a manual claim unchanged by a correction", () => {
+    const wallet = addClaims(manualWallet, { amount: 600, claimedOn: "2027-11-02" });
+    expect(listAmounts(correctAmount(enableInNovember(1500, wallet), 2000))).toEqual([600, 1400]);
+  });
+
+  it("leaves an undone claim undone after a correction", () => {
+    const wallet = enableInNovember(1500);
+    const undoneWallet = applyAction(wallet, undoClaim, {
+      ...PERK_KEY,
+      claimId: listClaims(wallet)[0].id,
+    });
+    expect(listAmounts(correctAmount(undoneWallet, 2000))).toEqual([]);
+  });
+
+  it("keeps a smaller amount in December", () => {
+    expect(listAmounts(launchOn(enableInNovember(999), "2027-12-05"))).toEqual([999, 999]);
+  });
+
+  it("keeps a smaller amount after a correction", () => {
+    const wallet = correctAmount(enableInNovember(999), 2000);
+    expect(listAmounts(launchOn(wallet, "2027-12-05"))).toEqual([999, 999]);
+  });
 });

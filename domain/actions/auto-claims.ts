@@ -1,26 +1,30 @@
-import { addDays, getLaterDate } from "../dates";
+import { addDays, getLaterDate, isInWindow } from "../dates";
 import { listTrackedPerks } from "../held-cards";
 import { type Cents } from "../money";
 import { listPerkPeriods, type PerkPeriod } from "../perk-periods";
+import { type CatalogPerk } from "../schemas/catalog";
 import { type Claim, type PerkState } from "../schemas/wallet";
 import { type ActionContext, type Wallet } from "../wallet";
 import { appendClaims } from "./claims";
-import { upsertPerkStates } from "./updates";
+import { patchClaim, upsertPerkStates } from "./updates";
 
 type AutoClaim = NonNullable<PerkState["autoClaim"]>;
+
+/** Returns whether an automatic `amount` means all of each period, whatever that period is worth. */
+export function isWholeCredit(terms: CatalogPerk, amount: Cents | undefined): boolean {
+  return !terms.certificate && amount === terms.amount;
+}
 
 function createAutomaticClaim(
   period: PerkPeriod,
   autoClaim: AutoClaim,
   context: ActionContext,
 ): Claim {
-  const amount: Cents = period.perk.terms.certificate
-    ? autoClaim.amount
-    : Math.min(autoClaim.amount, period.remaining);
+  const { amount = period.remaining } = autoClaim;
   return {
     id: context.createId(),
     ...period.perk.key,
-    amount,
+    amount: period.perk.terms.certificate ? amount : Math.min(amount, period.remaining),
     claimedAt: context.now,
     periodStart: period.start,
     undone: false,
@@ -56,4 +60,17 @@ export function applyAutoClaims(wallet: Wallet, context: ActionContext): Wallet 
     }
   }
   return upsertPerkStates(nextWallet, states);
+}
+
+/** Sets the automatic claim of a repriced `period` to its new value, if it claims the whole credit. */
+export function resizeAutoClaim(wallet: Wallet, period: PerkPeriod): Wallet {
+  const { trackingMode, state, activeClaims } = period.perk;
+  const claim = activeClaims.find(
+    ({ isAutomatic, claimedOn }) => isAutomatic && isInWindow(claimedOn, period),
+  );
+  if (!claim || trackingMode !== "auto" || state.autoClaim?.amount !== undefined) {
+    return wallet;
+  }
+  const amount = claim.amount + period.amount - period.claimed;
+  return amount > 0 ? patchClaim(wallet, claim, { amount }) : wallet;
 }

@@ -14,7 +14,7 @@ import {
   requireEditableCard,
   requireEditablePerk,
 } from "./guards";
-import { patchUserCard } from "./updates";
+import { patchClaim, patchUserCard } from "./updates";
 
 export interface ClaimInput extends PerkKey {
   /** Chosen by the caller, which needs it to offer Undo. */
@@ -120,17 +120,10 @@ export function undoClaim(
   if (!card.ok) {
     return card;
   }
-  const claims = wallet.claimsByCardId.get(userCardId) ?? [];
-  if (!claims.some(({ id }) => id === claimId)) {
-    return createFailure("not-found", "This claim is no longer in your history");
-  }
-  const nextClaims = claims.map((claim) =>
-    claim.id === claimId ? { ...claim, undone: true } : claim,
-  );
-  return createSuccess({
-    ...wallet,
-    claimsByCardId: new Map(wallet.claimsByCardId).set(userCardId, nextClaims),
-  });
+  const claim = wallet.claimsByCardId.get(userCardId)?.find(({ id }) => id === claimId);
+  return claim
+    ? createSuccess(patchClaim(wallet, claim, { undone: true }))
+    : createFailure("not-found", "This claim is no longer in your history");
 }
 
 interface CatchUpInput {

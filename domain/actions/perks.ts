@@ -2,12 +2,12 @@ import { getLaterDate, type LocalDate } from "../dates";
 import { isPremium } from "../free-tier";
 import { type CardPerk } from "../held-cards";
 import { type Cents } from "../money";
-import { isMultiYear, listPerkPeriods } from "../perk-periods";
+import { isMultiYear } from "../perk-periods";
 import { createFailure, mapResult, type Result } from "../result";
 import { type ResetBasis } from "../schemas/catalog";
 import { type PerkState, type TrackingMode } from "../schemas/wallet";
 import { type ActionContext, type PerkKey, type Wallet } from "../wallet";
-import { applyAutoClaims } from "./auto-claims";
+import { applyAutoClaims, isWholeCredit } from "./auto-claims";
 import { checkPositiveAmount, requireEditablePerk, REMINDER_TIMING_LOCKED } from "./guards";
 import { recordTermChanges } from "./term-changes";
 import { patchPerkState } from "./updates";
@@ -34,31 +34,29 @@ export function setReminderOffset(
     : REMINDER_TIMING_LOCKED;
 }
 
-/** Returns whether a period of an ignored perk ended while it was locked or ignored. */
-function hasUntrackedPeriod({ card, perk }: CardPerk, today: LocalDate): boolean {
-  const range = { start: perk.state.ignoredOn ?? card.addedOn, end: today };
-  return (
-    perk.trackingMode === "ignored" &&
-    listPerkPeriods(card, perk, range).some(({ end }) => end < today)
-  );
-}
-
 function getTrackingChanges(
-  cardPerk: CardPerk,
+  { card, perk }: CardPerk,
   trackingMode: TrackingMode,
   today: LocalDate,
 ): Partial<PerkState> {
-  const { ignoredOn = today, termsChangedOn } = cardPerk.perk.state;
-  if (trackingMode === "ignored") {
-    return { trackingMode, ignoredOn };
+  const wasIgnored = perk.trackingMode === "ignored";
+  const isIgnored = trackingMode === "ignored";
+  if (wasIgnored === isIgnored) {
+    return { trackingMode };
   }
+  if (isIgnored) {
+    return { trackingMode, ignoredOn: today };
+  }
+  // A perk that starts as ignored has no `ignoredOn`.
+  const { ignoredOn = card.addedOn, ignoredSpans = [] } = perk.state;
   return {
     trackingMode,
     ignoredOn: undefined,
-    termsChangedOn: hasUntrackedPeriod(cardPerk, today) ? today : termsChangedOn,
+    ignoredSpans: [...ignoredSpans, { ignoredOn, resumedOn: today }],
   };
 }
 
+/** In `auto` mode, an `amount` that is the perk's usual one stands for the whole of each period. */
 export function setTrackingMode(
   wallet: Wallet,
   input: TrackingInput,
@@ -77,7 +75,7 @@ export function setTrackingMode(
     return createFailure("invalid-input", "This credit has no schedule to claim it on");
   }
   const autoClaim = {
-    amount: input.amount,
+    amount: isWholeCredit(perk.terms, input.amount) ? undefined : input.amount,
     nextOn: getLaterDate(context.today, perk.state.autoClaim?.nextOn),
   };
   return (

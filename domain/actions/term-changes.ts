@@ -1,10 +1,12 @@
 import { indexBy } from "../collections";
 import { addDays, type DateWindow, type LocalDate } from "../dates";
-import { listHeldCards, type CardPerk } from "../held-cards";
+import { isPerkTracked, listHeldCards, type CardPerk } from "../held-cards";
 import { getPeriodWindow } from "../periods";
 import { getPerkPeriod } from "../perk-periods";
 import { type PerkState } from "../schemas/wallet";
+import { getNextPastTerms } from "../tracking-history";
 import { type Wallet } from "../wallet";
+import { resizeAutoClaim } from "./auto-claims";
 import { upsertPerkStates } from "./updates";
 
 /** Covers the whole period and its end after any cut, so that a moved end date counts too. */
@@ -15,11 +17,6 @@ function serializeSchedule({ card, perk }: CardPerk, today: LocalDate): string {
   return JSON.stringify([window, getPerkPeriod(card, perk, today)?.end]);
 }
 
-function serializeValue({ perk }: CardPerk): string {
-  const { amount, monthAmounts, certificate } = perk.terms;
-  return JSON.stringify([amount, monthAmounts, certificate?.useCount]);
-}
-
 /** Marks `period` as handled, unless automatic claims were switched off before it began. */
 function skipAutoClaim(state: PerkState, period: DateWindow): PerkState {
   const { autoClaim, trackingMode } = state;
@@ -28,26 +25,43 @@ function skipAutoClaim(state: PerkState, period: DateWindow): PerkState {
     : state;
 }
 
-function getChangedState(
-  previous: CardPerk | undefined,
-  current: CardPerk,
+/** A perk is also new to its holder if the catalogue restores it or lifts its condition. */
+function hasStartedTracking(previous: CardPerk, current: CardPerk): boolean {
+  return !isPerkTracked(previous.card, previous.perk) && isPerkTracked(current.card, current.perk);
+}
+
+interface PerkChange {
+  /** Undefined for a perk that the card did not have. */
+  readonly previous: CardPerk | undefined;
+  readonly current: CardPerk;
+}
+
+function recordPerkChange(
+  wallet: Wallet,
+  { previous, current }: PerkChange,
   today: LocalDate,
-): PerkState | undefined {
-  const state = { ...current.perk.state, termsChangedOn: today };
-  if (!previous) {
-    return state;
+): Wallet {
+  if (!previous || hasStartedTracking(previous, current)) {
+    return upsertPerkStates(wallet, [{ ...current.perk.state, termsChangedOn: today }]);
   }
-  if (serializeSchedule(previous, today) !== serializeSchedule(current, today)) {
-    const period = getPerkPeriod(current.card, current.perk, today);
-    return period ? skipAutoClaim(state, period) : state;
+  const pastTerms = getNextPastTerms(previous, current, today);
+  if (!pastTerms) {
+    return wallet;
   }
-  return serializeValue(previous) === serializeValue(current) ? undefined : state;
+  const state = { ...current.perk.state, pastTerms };
+  const period = getPerkPeriod(current.card, current.perk, today);
+  if (!period) {
+    return upsertPerkStates(wallet, [state]);
+  }
+  return serializeSchedule(previous, today) === serializeSchedule(current, today)
+    ? upsertPerkStates(resizeAutoClaim(wallet, period), [state])
+    : upsertPerkStates(wallet, [skipAutoClaim(state, period)]);
 }
 
 /**
- * Dates each perk of `nextWallet` that is new, re-priced or rescheduled since `previousWallet`.
- * Its earlier periods are then not reported as missed, and automatic claims on a rescheduled
- * perk resume with its next period.
+ * Records each perk of `nextWallet` that is new, repriced or rescheduled since `previousWallet`,
+ * so that no period is reported as missed under terms that it did not have. Automatic claims
+ * follow a new price from the current period, and a new schedule from the next.
  */
 export function recordTermChanges(
   previousWallet: Wallet,
@@ -58,13 +72,13 @@ export function recordTermChanges(
   const changedCards = listHeldCards(nextWallet).filter(
     (card) => card !== previousCards.get(card.id),
   );
-  const states = changedCards.flatMap((card) => {
+  const changes = changedCards.flatMap((card) => {
     const previousCard = previousCards.get(card.id);
-    return card.perks.flatMap((perk) => {
+    return card.perks.map((perk) => {
       const previousPerk = previousCard?.perks.find(({ terms }) => terms.id === perk.terms.id);
       const previous = previousCard && previousPerk && { card: previousCard, perk: previousPerk };
-      return getChangedState(previous, { card, perk }, today) ?? [];
+      return { previous, current: { card, perk } };
     });
   });
-  return upsertPerkStates(nextWallet, states);
+  return changes.reduce((wallet, change) => recordPerkChange(wallet, change, today), nextWallet);
 }

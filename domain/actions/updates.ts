@@ -1,6 +1,12 @@
 import { indexBy } from "../collections";
 import { createSuccess, type Result } from "../result";
-import { perkStateSchema, userCardSchema, type PerkState, type UserCard } from "../schemas/wallet";
+import {
+  perkStateSchema,
+  userCardSchema,
+  type Claim,
+  type PerkState,
+  type UserCard,
+} from "../schemas/wallet";
 import { serializePerkKey, type PerkKey, type Wallet } from "../wallet";
 import { checkStorable, requireEditablePerk } from "./guards";
 
@@ -16,6 +22,17 @@ export function patchUserCard(
   return (
     checkStorable(userCardSchema.partial(), changes) ?? createSuccess({ ...wallet, userCards })
   );
+}
+
+/** Merges `changes` into `claim`. The caller checks that its card may be changed. */
+export function patchClaim(wallet: Wallet, claim: Claim, changes: Partial<Claim>): Wallet {
+  const claims = (wallet.claimsByCardId.get(claim.userCardId) ?? []).map((other) =>
+    other.id === claim.id ? { ...other, ...changes } : other,
+  );
+  return {
+    ...wallet,
+    claimsByCardId: new Map(wallet.claimsByCardId).set(claim.userCardId, claims),
+  };
 }
 
 /** Inserts `states`, replacing any with the same card and perk. */

@@ -66,6 +66,20 @@ export const userCardSchema = z.object({
   celebratedOn: dateSchema.optional(),
 });
 
+/** What set the dates and the value of a perk's periods until the day before `replacedOn`. */
+const pastTermsSchema = z.object({
+  replacedOn: dateSchema,
+  amount: perkSchema.shape.amount,
+  monthAmounts: perkSchema.shape.monthAmounts,
+  certificate: perkSchema.shape.certificate,
+  period: perkSchema.shape.period,
+  resetBasis: perkSchema.shape.resetBasis,
+  startsOn: perkSchema.shape.startsOn,
+  endsOn: perkSchema.shape.endsOn,
+  anniversaryMonth: userCardSchema.shape.anniversaryMonth.optional(),
+  anniversaryDay: userCardSchema.shape.anniversaryDay,
+});
+
 export const perkStateSchema = z.object({
   userCardId: idSchema,
   perkId: idSchema,
@@ -74,12 +88,22 @@ export const perkStateSchema = z.object({
   trackingMode: z.enum(["manual", "auto", "ignored"]).optional(),
   /** Present while the user ignores the perk. */
   ignoredOn: dateSchema.optional(),
-  /** `nextOn` is the first date that automatic claiming has not yet handled. */
-  autoClaim: z.object({ amount: moneySchema, nextOn: dateSchema }).optional(),
+  /** Spans in which the perk was ignored before being tracked again. */
+  ignoredSpans: z.array(z.object({ ignoredOn: dateSchema, resumedOn: dateSchema })).optional(),
+  autoClaim: z
+    .object({
+      /** Absent means the whole of each period. */
+      amount: moneySchema.optional(),
+      /** The first date that automatic claiming has not yet handled. */
+      nextOn: dateSchema,
+    })
+    .optional(),
   amountOverride: moneySchema.optional(),
   resetBasisOverride: resetBasisSchema.optional(),
-  /** Periods that ended before this date had other terms and are not reported as missed. */
+  /** The date on which the card gained the perk. Periods that ended before it are not missed. */
   termsChangedOn: dateSchema.optional(),
+  /** Oldest first. */
+  pastTerms: z.array(pastTermsSchema).optional(),
 });
 
 export const claimSchema = z.object({
@@ -142,6 +166,7 @@ export type WalletDocument = z.output<typeof walletDocumentSchema>;
 export type Person = z.output<typeof personSchema>;
 export type UserCard = z.output<typeof userCardSchema> & { addedOn: string };
 export type FeeScope = z.output<typeof feeChangeSchema>["scope"];
+export type PastTerms = z.output<typeof pastTermsSchema>;
 export type PerkState = z.output<typeof perkStateSchema>;
 export type TrackingMode = NonNullable<PerkState["trackingMode"]>;
 export type Claim = z.output<typeof claimSchema> & { claimedOn: string };

@@ -3,7 +3,7 @@ import { useController } from "react-hook-form";
 
 import { useToday } from "@/core/store/hooks";
 import { type AnniversaryPerks } from "@/domain/anniversary-perks";
-import { addMonths, formatMonthName, formatShortDate } from "@/domain/dates";
+import { formatMonthName, formatMonthNumber, formatShortDate } from "@/domain/dates";
 import { type CatalogPerk } from "@/domain/schemas/catalog";
 import { formatList } from "@/domain/text";
 import { type Option } from "@/shared/components/option";
@@ -23,7 +23,7 @@ const MONTH_OPTIONS: readonly Option<number | null>[] = [
   { value: null, label: "Not set" },
   ...Array.from({ length: 12 }, (_, index) => ({
     value: index + 1,
-    label: formatMonthName(addMonths("2000-01-01", index)),
+    label: formatMonthNumber(index + 1),
   })),
 ];
 

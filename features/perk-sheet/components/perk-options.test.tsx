@@ -71,6 +71,14 @@ describe("the tracking mode", () => {
     expect(screen.getByText("$3 left of $10")).toBeOnTheScreen();
   });
 
+  it("claims a larger month in full when the suggested amount is accepted", async () => {
+    await renderPerkSheet(createTestWallet({ perks: [createPerk({ monthAmounts: { 4: 3500 } })] }));
+    await selectTrackingMode("Claim it automatically");
+    expect(screen.getByText("The whole credit, so $35 in April.")).toBeOnTheScreen();
+    await pressButton("Save");
+    expect(screen.getByText("$0 left of $35")).toBeOnTheScreen();
+  });
+
   it("leaves an ignored credit out of what remains", async () => {
     await renderPerkSheet();
     await selectTrackingMode("Ignore it");

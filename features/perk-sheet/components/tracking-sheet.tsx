@@ -1,16 +1,20 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactElement } from "react";
-import { useController, useForm } from "react-hook-form";
+import { useController, useForm, useWatch } from "react-hook-form";
 import * as z from "zod";
 
 import { REWARD_CURRENCIES } from "@/catalog/catalog";
 import { useDispatch, useWallet, useWalletStore } from "@/core/store/hooks";
+import { isWholeCredit } from "@/domain/actions/auto-claims";
 import { setTrackingMode } from "@/domain/actions/perks";
+import { formatMonthNumber } from "@/domain/dates";
 import { type CardPerk, type HeldPerk } from "@/domain/held-cards";
 import { formatMoney, formatMoneyInput } from "@/domain/money";
 import { isMultiYear } from "@/domain/perk-periods";
 import { suggestCertificateValue } from "@/domain/point-values";
+import { type CatalogPerk } from "@/domain/schemas/catalog";
 import { type TrackingMode } from "@/domain/schemas/wallet";
+import { formatList } from "@/domain/text";
 import { type Wallet } from "@/domain/wallet";
 import { type Option } from "@/shared/components/option";
 import { OptionList } from "@/shared/components/option-list";
@@ -53,9 +57,22 @@ type TrackingFormOutput = z.output<typeof trackingFormSchema>;
 
 export function formatTrackingMode({ trackingMode, state }: HeldPerk): string {
   if (trackingMode === "auto" && state.autoClaim) {
-    return `${formatMoney(state.autoClaim.amount)} automatically`;
+    const { amount } = state.autoClaim;
+    return amount === undefined ? "In full, automatically" : `${formatMoney(amount)} automatically`;
   }
   return trackingMode === "ignored" ? "Not tracked" : MANUAL_LABEL;
+}
+
+function describeAutoAmount(terms: CatalogPerk, amountText: string): string {
+  if (!isWholeCredit(terms, positiveMoneyTextSchema.safeParse(amountText).data)) {
+    return "Claimed once a period, up to what’s left.";
+  }
+  const monthTexts = Object.entries(terms.monthAmounts ?? {}).map(
+    ([month, amount]) => `${formatMoney(amount)} in ${formatMonthNumber(Number(month))}`,
+  );
+  return monthTexts.length > 0
+    ? `The whole credit, so ${formatList(monthTexts)}.`
+    : "The whole credit. Enter less for a smaller bill.";
 }
 
 function toTrackingForm(wallet: Wallet, cardPerk: CardPerk): TrackingFormInput {
@@ -85,6 +102,7 @@ export function TrackingSheet({
     defaultValues: toTrackingForm(wallet, { card, perk }),
   });
   const { field: mode } = useController({ control, name: "mode" });
+  const amountText = useWatch({ control, name: "amount" });
 
   function saveTracking(form: TrackingFormOutput): void {
     if (reportResult(dispatch(setTrackingMode, { ...perk.key, ...form }))) {
@@ -117,7 +135,7 @@ export function TrackingSheet({
           name="amount"
           label="Amount each time"
           placeholder="0"
-          hint="Claimed once a period, up to what’s left."
+          hint={describeAutoAmount(perk.terms, amountText)}
         />
       )}
     </FormSheet>
