@@ -1,5 +1,6 @@
 import { useCallback, type ReactElement } from "react";
 
+import { useToday } from "@/core/store/hooks";
 import { groupBy } from "@/domain/collections";
 import { type LocalDate } from "@/domain/dates";
 import { type CardPerk } from "@/domain/held-cards";
@@ -37,11 +38,16 @@ export function usePeriodSections(
     deadline,
     items,
   }));
+  const today = useToday();
   const renderRow = useCallback(
     (period: PerkPeriod) => (
-      <CreditRow period={period} subtitle={describeCredit(period)} onClaimed={retainPeriod} />
+      <CreditRow
+        period={period}
+        subtitle={describeCredit(period, today)}
+        onClaimed={retainPeriod}
+      />
     ),
-    [retainPeriod],
+    [retainPeriod, today],
   );
   return { sections, renderRow };
 }

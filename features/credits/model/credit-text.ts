@@ -1,15 +1,21 @@
+import { type LocalDate } from "@/domain/dates";
 import { formatMoney } from "@/domain/money";
 import { getDefaultClaimAmount, type PerkPeriod } from "@/domain/perk-periods";
 import { formatQuantity } from "@/domain/text";
+import { describeMissedAmount } from "@/shared/perks/missed-text";
 import { formatFrequency } from "@/shared/perks/perk-labels";
 
 /** Undefined if nothing is left, or if the row's button already shows the period's full value. */
-function describeBalance(period: PerkPeriod): string | undefined {
+function describeBalance(period: PerkPeriod, today: LocalDate): string | undefined {
+  const hasEnded = period.end < today;
   if (!period.isOpen) {
     return undefined;
   }
   if (period.perk.terms.certificate) {
-    return `${formatQuantity(period.remainingUseCount, "use")} left`;
+    return `${formatQuantity(period.remainingUseCount, "use")} ${hasEnded ? "missed" : "left"}`;
+  }
+  if (hasEnded) {
+    return describeMissedAmount(period);
   }
   return period.card.isEditable && getDefaultClaimAmount(period) === period.amount
     ? undefined
@@ -17,6 +23,6 @@ function describeBalance(period: PerkPeriod): string | undefined {
 }
 
 /** Formats "Amex Gold · monthly" or "Amex Gold · $4 left". */
-export function describeCredit(period: PerkPeriod): string {
-  return `${period.card.label} · ${describeBalance(period) ?? formatFrequency(period.perk.terms)}`;
+export function describeCredit(period: PerkPeriod, today: LocalDate): string {
+  return `${period.card.label} · ${describeBalance(period, today) ?? formatFrequency(period.perk.terms)}`;
 }

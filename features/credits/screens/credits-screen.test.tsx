@@ -121,6 +121,7 @@ describe("Claimed", () => {
 
 describe("Missed", () => {
   const MARCH_CREDIT = "$10 Dining credit, Test Card, ended Mar 31";
+  const CAPPED_WALLET = createTestWallet({ perks: [createPerk({ amount: 2500, maxPerUse: 1000 })], addedOn: "2027-03-01" });
 
   it("covers the last twelve months, latest first", async () => {
     await openView("Missed", createTestWallet({ addedOn: "2025-01-01" }));
@@ -143,6 +144,17 @@ describe("Missed", () => {
     await openView("Missed");
     await pressButton(`Log ${MARCH_CREDIT}`);
     expect(screen.getByLabelText(`Claimed ${MARCH_CREDIT}`)).toBeOnTheScreen();
+  });
+
+  it("names the missed amount and the cap of a credit that takes several uses", async () => {
+    await openView("Missed", CAPPED_WALLET);
+    expect(screen.getByText("Test Card · $25 missed, $10 a use")).toBeOnTheScreen();
+  });
+
+  it("shows one logged use beside what is still missed", async () => {
+    await openView("Missed", CAPPED_WALLET);
+    await pressButton(`Log ${MARCH_CREDIT}`);
+    expect(screen.getByText("Test Card · $10 used, $15 missed")).toBeOnTheScreen();
   });
 
   it("leaves out periods that ended before the card was added", async () => {

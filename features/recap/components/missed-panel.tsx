@@ -1,20 +1,17 @@
 import { type ReactElement } from "react";
 
-import { formatMoney } from "@/domain/money";
-import { getDefaultClaimAmount, type PerkPeriod } from "@/domain/perk-periods";
+import { type PerkPeriod } from "@/domain/perk-periods";
 import { TextButton } from "@/shared/components/button";
 import { Column, Row } from "@/shared/components/stack";
 import { ClaimButton } from "@/shared/perks/claim-button";
+import { describeMissedAmount } from "@/shared/perks/missed-text";
 import { getPeriodKey } from "@/shared/perks/perk-labels";
 
 import { EmptyPanel, RecapPanel, RecapRow } from "./recap-panel";
 import { useMissedRows } from "../hooks/use-missed-rows";
 
-/** Adds the missed amount where the button does not show it: a read-only card or a per-use cap. */
 function formatSubtitle(period: PerkPeriod): string {
-  const { card, remaining } = period;
-  const buttonAmount = card.isEditable ? getDefaultClaimAmount(period) : 0;
-  return remaining > buttonAmount ? `${card.label} · ${formatMoney(remaining)} missed` : card.label;
+  return [period.card.label, describeMissedAmount(period)].filter(Boolean).join(" · ");
 }
 
 function MissedRow({ period }: { readonly period: PerkPeriod }): ReactElement {
