@@ -1,13 +1,7 @@
 import { listMissedDeadlines } from "@/test/queries";
 import { addClaims, createPerk, createTestWallet, PERK_KEY } from "@/test/wallets";
 
-import {
-  listCatchUpPeriods,
-  listCurrentPeriods,
-  listMissedPeriods,
-  listPerkHistory,
-} from "./credit-lists";
-import { listHeldCards } from "./held-cards";
+import { listCurrentPeriods, listMissedPeriods, listPerkHistory } from "./credit-lists";
 
 it("orders current periods by deadline, then value", () => {
   const perks = [
@@ -44,16 +38,6 @@ describe("missed periods", () => {
     });
     expect(listMissedDeadlines(wallet, "2035-01-01")).toEqual([]);
   });
-});
-
-it("offers catch-up for this fee year's periods that ended before the card was added", () => {
-  const [card] = listHeldCards(
-    createTestWallet({ addedOn: "2027-09-10", cards: [{ anniversaryMonth: 7 }] }),
-  );
-  expect(listCatchUpPeriods(card, "2027-10-15").map(({ end }) => end)).toEqual([
-    "2027-07-31",
-    "2027-08-31",
-  ]);
 });
 
 it("orders a perk's history by date of use", () => {

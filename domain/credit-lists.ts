@@ -1,7 +1,6 @@
 import { memoizeLatest } from "./collections";
-import { addDays, compareDates, type DateWindow, type LocalDate } from "./dates";
+import { compareDates, type DateWindow, type LocalDate } from "./dates";
 import { isPerkTracked, listHeldCards, listTrackedPerks, type HeldCard } from "./held-cards";
-import { getFeeYear } from "./periods";
 import { getPerkPeriod, isMultiYear, listPerkPeriods, type PerkPeriod } from "./perk-periods";
 import { type Claim } from "./schemas/wallet";
 import { wasTrackedAtEnd } from "./tracking-history";
@@ -56,15 +55,6 @@ export function listMissedPeriods(wallet: Wallet, range: DateWindow): PerkPeriod
     .sort(
       (first, second) => compareDates(second.end, first.end) || second.remaining - first.remaining,
     );
-}
-
-/** Lists this fee year's periods that ended, with something left, before `card` was added. */
-export function listCatchUpPeriods(card: HeldCard, today: LocalDate): PerkPeriod[] {
-  const range = { start: getFeeYear(card, today).start, end: addDays(card.addedOn, -1) };
-  return card.perks
-    .filter((perk) => isPerkTracked(card, perk))
-    .flatMap((perk) => listPerkPeriods(card, perk, range))
-    .filter((period) => period.isOpen && period.end <= range.end);
 }
 
 /** Lists a perk's claims, undone ones too, latest first. */

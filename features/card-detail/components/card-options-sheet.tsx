@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactElement } from "react";
 
 import { useToday } from "@/core/store/hooks";
-import { listCatchUpPeriods } from "@/domain/credit-lists";
+import { listCatchUpPeriods } from "@/domain/catch-up";
 import { type HeldCard } from "@/domain/held-cards";
 import { CardThumbnail } from "@/shared/cards/card-face";
 import { ListGroup, MenuRow } from "@/shared/components/list";

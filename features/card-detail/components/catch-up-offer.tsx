@@ -3,7 +3,7 @@ import { type ReactElement } from "react";
 
 import { useDispatch, useToday } from "@/core/store/hooks";
 import { completeCatchUp } from "@/domain/actions/claims";
-import { listCatchUpPeriods } from "@/domain/credit-lists";
+import { listCatchUpPeriods } from "@/domain/catch-up";
 import { formatShortDate } from "@/domain/dates";
 import { type CardSummary } from "@/domain/wallet-summary";
 import { TextButton } from "@/shared/components/button";

@@ -11,6 +11,7 @@ import { Button } from "@/shared/components/button";
 import { EmptyState } from "@/shared/components/empty-state";
 import { Column, Row } from "@/shared/components/stack";
 import { Text } from "@/shared/components/text";
+import { FormScroll } from "@/shared/forms/form-scroll";
 import { ScreenFooter, ScreenScroll } from "@/shared/layout/screen";
 
 import { PeriodPicker } from "./period-picker";
@@ -51,7 +52,7 @@ export function CatchUpForm({ card }: { readonly card: HeldCard }): ReactElement
   }
   return (
     <>
-      <ScreenScroll>
+      <FormScroll control={control} gap={12}>
         <Column gap={4} marginBottom={4}>
           <Text role="heading" variant="title">
             What have you already used?
@@ -64,7 +65,7 @@ export function CatchUpForm({ card }: { readonly card: HeldCard }): ReactElement
         {perks.map((item, index) => (
           <PeriodPicker key={item.perk.terms.id} {...item} control={control} index={index} />
         ))}
-      </ScreenScroll>
+      </FormScroll>
       <ScreenFooter>
         <Row gap={12} flexWrap="wrap" justifyContent="space-between">
           <RunningTotal uses={uses} />

@@ -1,7 +1,7 @@
 import * as z from "zod";
 
+import { getCatchUpDate, listCatchUpPeriods } from "@/domain/catch-up";
 import { groupBy, sumBy } from "@/domain/collections";
-import { listCatchUpPeriods } from "@/domain/credit-lists";
 import { formatDate, type LocalDate } from "@/domain/dates";
 import { type HeldCard, type HeldPerk } from "@/domain/held-cards";
 import { type Cents } from "@/domain/money";
@@ -13,6 +13,7 @@ export interface PeriodOption {
   readonly key: string;
   readonly label: string;
   readonly period: PerkPeriod;
+  readonly claimedOn: LocalDate;
 }
 
 export interface CatchUpPerk {
@@ -40,25 +41,35 @@ export const catchUpSchema = z.object({ entries: z.array(entrySchema) });
 
 export type CatchUpValues = z.output<typeof catchUpSchema>;
 
-/** Formats "Feb", "Jan–Jun" or, for a range that ended before the year of `today`, "Jul–Dec 2026". */
+/**
+ * Formats "Feb", "Jan–Jun" or, for a range that ended before the year of `today`, "Jul–Dec 2026".
+ * A running period is "Sep so far" or "Used since Jul".
+ */
 function formatPeriodLabel({ perk, start, end }: PerkPeriod, today: LocalDate): string {
+  const formatMonth = (date: LocalDate): string =>
+    formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? "MMM" : "MMM yyyy");
   const startMonth = formatDate(start, "MMM");
-  if (perk.terms.period === "monthly" || start.slice(0, 7) === end.slice(0, 7)) {
-    return startMonth;
+  if (end >= today) {
+    return start.slice(0, 7) === today.slice(0, 7)
+      ? `${startMonth} so far`
+      : `Used since ${formatMonth(start)}`;
   }
-  const isThisYear = end.slice(0, 4) === today.slice(0, 4);
-  return `${startMonth}–${formatDate(end, isThisYear ? "MMM" : "MMM yyyy")}`;
+  return perk.terms.period === "monthly" || start.slice(0, 7) === end.slice(0, 7)
+    ? startMonth
+    : `${startMonth}–${formatMonth(end)}`;
 }
 
 function listPeriodOptions(period: PerkPeriod, today: LocalDate): PeriodOption[] {
   const label = formatPeriodLabel(period, today);
+  const claimedOn = getCatchUpDate(period, today);
   if (period.remainingUseCount <= 1) {
-    return [{ key: period.end, label, period }];
+    return [{ key: period.end, label, period, claimedOn }];
   }
   return Array.from({ length: period.remainingUseCount }, (_, index) => ({
     key: `${period.end}:${index}`,
     label: `${label} (${index + 1})`,
     period,
+    claimedOn,
   }));
 }
 
@@ -71,10 +82,7 @@ export function listCatchUpPerks(card: HeldCard, today: LocalDate): CatchUpPerk[
   );
 }
 
-/**
- * Lists the selected uses. Each is dated on its period's last day, which is inside the fee year
- * even if the period began before it. A certificate without a valid value counts as 0.
- */
+/** A certificate without a valid value counts as 0. */
 export function listSelectedUses(
   perks: readonly CatchUpPerk[],
   entries: CatchUpValues["entries"],
@@ -82,12 +90,12 @@ export function listSelectedUses(
   return entries.flatMap(({ selectedKeys, isCertificate, valueText }, index) =>
     (perks[index]?.options ?? [])
       .filter(({ key }) => selectedKeys.includes(key))
-      .map(({ period }) => ({
+      .map(({ period, claimedOn }) => ({
         perkId: period.perk.terms.id,
         amount: isCertificate
           ? (positiveMoneyTextSchema.safeParse(valueText).data ?? 0)
           : period.remaining,
-        claimedOn: period.end,
+        claimedOn,
       })),
   );
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { ScrollView, TextInput } from "react-native";
 
 import {
   advanceTime,
@@ -40,8 +41,8 @@ async function readClaims(services) {
 describe("the catch-up offer", () => {
   const queryOffer = () => screen.queryByRole("button", { name: "Catch up" });
 
-  it("is absent when no period ended before the card was added", async () => {
-    await openCard(createNewWallet({ period: "annual" }));
+  it("is absent when no period began before the card was added", async () => {
+    await openCard(createNewWallet({ startsOn: TODAY }));
     expect(queryOffer()).toBeNull();
   });
 
@@ -80,17 +81,17 @@ describe("catching up", () => {
     expect(screen.getByLabelText("$20 captured since Jan 1")).toBeOnTheScreen();
   });
 
-  it("totals every earlier period after Select all", async () => {
+  it("totals every period after Select all", async () => {
     await openCatchUp();
     await pressButton("Select all, Dining credit");
-    expect(screen.getByLabelText("Total $80, 8 selected")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Total $90, 9 selected")).toBeOnTheScreen();
   });
 
   it("subtracts a deselected period from the total", async () => {
     await openCatchUp();
     await pressButton("Select all, Dining credit");
     await pressControl("checkbox", "Mar, Dining credit");
-    expect(screen.getByLabelText("Total $70, 7 selected")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Total $80, 8 selected")).toBeOnTheScreen();
   });
 
   it("dates a claim inside the fee year when its period began before it", async () => {
@@ -101,6 +102,14 @@ describe("catching up", () => {
     const services = await openCatchUp(wallet);
     await logPeriod("Jan–Jun");
     expect(await readClaims(services)).toMatchObject([{ claimedOn: "2027-06-30" }]);
+  });
+
+  it("counts a running yearly credit in the year but not in this month", async () => {
+    await openCatchUp(createNewWallet({ period: "annual" }));
+    await logPeriod("Used since Jan");
+    await pressButton("Back");
+    expect(screen.getByLabelText("Year: $10 claimed, $0 left")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Month: $0 claimed, $0 left")).toBeOnTheScreen();
   });
 
   it("logs only the remainder of a partly claimed period", async () => {
@@ -172,6 +181,15 @@ describe("catching up on a certificate", () => {
     await enterText("Award value", "$1,250.50");
     await pressButton("Log credits");
     expect(screen.getByLabelText("$1,250.50 captured since Jan 1")).toBeOnTheScreen();
+  });
+
+  it("scrolls to its focused value when the keyboard resizes the screen", async () => {
+    await selectCertificate({ useCount: 1 });
+    jest.spyOn(TextInput.State, "currentlyFocusedInput").mockReturnValueOnce({
+      measureLayout: (_ancestor, onSuccess) => onSuccess(0, 648),
+    });
+    fireEvent(screen.getByText("What one use was worth to you"), "layout");
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 600 });
   });
 
   it("prefills the value of points", async () => {
