@@ -6,11 +6,10 @@ export function isPremium(wallet: Wallet): boolean {
   return wallet.settings.entitlement === "premium";
 }
 
-/** Returns whether the plan allows one more open card. */
-export function hasCardSlot(wallet: Wallet): boolean {
-  return (
-    isPremium(wallet) || wallet.userCards.filter((card) => !card.closedOn).length < FREE_CARD_COUNT
-  );
+/** Returns whether the plan allows one more open card, once any `replacedCardId` is closed. */
+export function hasCardSlot(wallet: Wallet, replacedCardId?: string): boolean {
+  const openCards = wallet.userCards.filter((card) => !card.closedOn && card.id !== replacedCardId);
+  return isPremium(wallet) || openCards.length < FREE_CARD_COUNT;
 }
 
 /** On the free plan, every open card but the primary person's three oldest is read-only. */

@@ -9,8 +9,14 @@ export type PaywallReason =
   | { readonly feature: "cards"; readonly catalogCardId?: string }
   | { readonly feature: "insights" | "reminders" | "household" | "read-only" | "upgrade" };
 
-/** What a product change carries over to the new card. */
-export type CardPrefill = Pick<CardDetails, "ownerId" | "anniversaryMonth" | "anniversaryDay">;
+/** What is known about a new card before its product is picked. */
+export interface CardPrefill extends Pick<
+  CardDetails,
+  "ownerId" | "anniversaryMonth" | "anniversaryDay"
+> {
+  /** In a product change, the card that closes when the new one is saved. */
+  readonly replacedCardId?: string;
+}
 
 export type CreditsView = "open" | "claimed" | "missed";
 

@@ -2,11 +2,13 @@ import { PRIMARY_ID } from "@/dev/samples/builders";
 import { getActionError } from "@/test/queries";
 import { applyAction, createProduct, createTestWallet } from "@/test/wallets";
 
+import { listCatchUpPeriods } from "../catch-up";
 import { createCustomProduct, DEFAULT_PRODUCT_TERMS, getProductTerms } from "../custom-card";
 import { getFeeEntry } from "../fee-entry";
 import { getPaidFee } from "../fees";
+import { findHeldCard } from "../held-cards";
 import { getFeeYear } from "../periods";
-import { addCardEntry, editCardEntry, editCustomCardEntry } from "./card-entries";
+import { addCardEntry, changeProduct, editCardEntry, editCustomCardEntry } from "./card-entries";
 import { closeCard } from "./cards";
 
 const TODAY = "2027-04-20";
@@ -104,5 +106,33 @@ describe("editCustomCardEntry", () => {
     const entry = { ...ENTRY, terms };
     const error = getActionError(createTestWallet(), editCustomCardEntry, entry);
     expect(error.code).toBe("invalid-input");
+  });
+});
+
+describe("changeProduct", () => {
+  const change = {
+    ...ENTRY,
+    userCardId: "new",
+    product: createProduct({ id: "new-product" }),
+    replacedCardId: "card-1",
+    replacedCardFee: 25_000,
+  };
+
+  it("applies a refund to the replaced card's current fee year only", () => {
+    const wallet = applyAction(createTestWallet(), changeProduct, {
+      ...change,
+      replacedCardFee: 8000,
+    });
+    expect(listFees(wallet)).toEqual([25_000, 8000, 25_000]);
+  });
+
+  it("leaves the new card nothing to catch up on", () => {
+    const wallet = applyAction(createTestWallet(), changeProduct, change);
+    expect(listCatchUpPeriods(findHeldCard(wallet, "new"), TODAY)).toEqual([]);
+  });
+
+  it("needs premium in a free wallet that is past its limit", () => {
+    const wallet = createTestWallet({ cards: [{}, {}, {}, {}] });
+    expect(getActionError(wallet, changeProduct, change).code).toBe("premium-required");
   });
 });

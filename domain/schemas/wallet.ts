@@ -43,6 +43,7 @@ export const userCardSchema = z.object({
   /** The fee before any of `feeChanges`. */
   annualFee: moneySchema,
   anniversaryMonth: z.int().min(1).max(12).nullable(),
+  /** The first day the holder had this product, if known. A product change sets it. */
   openedAt: dateSchema.optional(),
   createdAt: instantSchema,
   /** Local date of `createdAt`, fixed so that it does not move with the time zone. */

@@ -1,5 +1,6 @@
 import { enterText, pressButton, pressControl } from "../preview";
 import { captureState } from "./capture";
+import { openCard, openSheet } from "./card-steps";
 
 const openCatalog = (page) => pressButton(page, "Add a card");
 
@@ -60,4 +61,19 @@ captureState("custom-card-errors", { scenario: "empty" }, async (page) => {
   await openCustomCard(page);
   await enterText(page, "Base rate", "");
   await pressButton(page, "Add card");
+});
+
+async function startProductChange(page, label) {
+  await openCard(page, label);
+  await openSheet(page, "Card options", "Card options");
+  await pressButton(page, "Change product");
+}
+
+captureState("product-change", { scenario: "free", isDense: true }, async (page) => {
+  await startProductChange(page, "Amex Platinum");
+  await pressButton(page, /^Gold Card, American Express/);
+});
+captureState("product-change-custom", { scenario: "long-text" }, async (page) => {
+  await startProductChange(page, "The heavy metal card");
+  await pressButton(page, "Create your own");
 });

@@ -30,7 +30,7 @@ captureState("perk-sheet-error", FREE, async (page) => {
 captureState("perk-sheet-claimed", FREE, openPerk("Amex Gold", "Dining", /^Claim \$\d+$/));
 captureState("perk-sheet-date", FREE, openPerk("Amex Gold", "Dining", /^Claim date/));
 captureState("perk-sheet-tracking", FREE_DENSE, async (page) => {
-  await openPerk("Amex Gold", "Dining")(page);
+  await openPerk("Amex Platinum", "Uber Cash")(page);
   await openSheet(page, /^Tracking/, "Tracking");
   await pressControl(page, "radio", "Claim it automatically");
 });

@@ -3,7 +3,7 @@ import * as z from "zod";
 import { type CardDetails } from "@/domain/actions/cards";
 import { parseEarnRateInput, type ProductTerms } from "@/domain/custom-card";
 import { type FeeEntry } from "@/domain/fee-entry";
-import { formatMoneyInput } from "@/domain/money";
+import { formatMoneyInput, type Cents } from "@/domain/money";
 import { FACE_COLORS } from "@/domain/schemas/catalog";
 import { lastDigitsSchema, nameSchema } from "@/domain/schemas/primitives";
 import { nicknameSchema, userCardSchema } from "@/domain/schemas/wallet";
@@ -40,6 +40,8 @@ export const cardFormSchema = z.object({
       .pipe(lastDigitsSchema.optional()),
   }),
   fee: z.object({ amount: moneyTextSchema, scope: z.enum(["year", "onward"]) }),
+  /** Shown and saved only in a product change. */
+  replacedCardFee: moneyTextSchema,
 });
 
 /** The fields as typed. */
@@ -50,9 +52,15 @@ export interface CardFormValues {
   readonly terms: ProductTerms;
   readonly details: CardDetails;
   readonly fee: FeeEntry;
+  readonly replacedCardFee?: Cents;
 }
 
-export function formatCardFormInput({ terms, details, fee }: CardFormValues): CardFormInput {
+export function formatCardFormInput({
+  terms,
+  details,
+  fee,
+  replacedCardFee = 0,
+}: CardFormValues): CardFormInput {
   const anniversaryDay = details.anniversaryMonth && details.anniversaryDay;
   return {
     terms: { ...terms, baseRate: String(terms.baseRate) },
@@ -65,5 +73,6 @@ export function formatCardFormInput({ terms, details, fee }: CardFormValues): Ca
       lastDigits: details.lastDigits ?? "",
     },
     fee: { ...fee, amount: formatMoneyInput(fee.amount) },
+    replacedCardFee: formatMoneyInput(replacedCardFee),
   };
 }

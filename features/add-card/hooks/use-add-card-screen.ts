@@ -24,7 +24,7 @@ export function useAddCardScreen(prefill: CardPrefill | undefined): AddCardScree
 
   function requireCardSlot(openForm: () => void, catalogCardId?: string): void {
     Keyboard.dismiss();
-    if (hasCardSlot(wallet)) {
+    if (hasCardSlot(wallet, prefill?.replacedCardId)) {
       openForm();
     } else {
       requirePremium({ feature: "cards", catalogCardId }, openForm);

@@ -4,12 +4,13 @@ import { useState } from "react";
 import { type CardPrefill } from "@/core/navigation/routes";
 import { useServices } from "@/core/services/services";
 import { useDispatch, useToday, useWallet } from "@/core/store/hooks";
-import { addCardEntry } from "@/domain/actions/card-entries";
+import { addCardEntry, changeProduct } from "@/domain/actions/card-entries";
 import { createCustomProduct, DEFAULT_PRODUCT_TERMS, getProductTerms } from "@/domain/custom-card";
 import { type LocalDate } from "@/domain/dates";
+import { getFeeEntry } from "@/domain/fee-entry";
 import { getListedFee } from "@/domain/fees";
 import { hasCardSlot, isPremium } from "@/domain/free-tier";
-import { getProductName } from "@/domain/held-cards";
+import { findHeldCard, getProductName, type HeldCard } from "@/domain/held-cards";
 import { type CatalogCard } from "@/domain/schemas/catalog";
 import { getPrimaryPerson, type Wallet } from "@/domain/wallet";
 import { type CardFormValues } from "@/shared/card-form/card-form-schema";
@@ -25,6 +26,12 @@ interface NewCardOptions {
   readonly prefill?: CardPrefill;
 }
 
+interface NewCardFormModel extends CardFormModel {
+  /** Present in a product change. */
+  readonly replacedCard: HeldCard | undefined;
+  readonly submitLabel: string;
+}
+
 /** Cards that are added in a row usually belong to one person. */
 function getDefaultOwnerId(wallet: Wallet, today: LocalDate): string {
   const lastCard = wallet.userCards.at(-1);
@@ -33,7 +40,11 @@ function getDefaultOwnerId(wallet: Wallet, today: LocalDate): string {
     : getPrimaryPerson(wallet).id;
 }
 
-export function useNewCardForm({ catalogCard, name = "", prefill }: NewCardOptions): CardFormModel {
+export function useNewCardForm({
+  catalogCard,
+  name = "",
+  prefill,
+}: NewCardOptions): NewCardFormModel {
   const navigation = useNavigation();
   const wallet = useWallet();
   const today = useToday();
@@ -41,13 +52,18 @@ export function useNewCardForm({ catalogCard, name = "", prefill }: NewCardOptio
   const requirePremium = useRequirePremium();
   const { createId } = useServices();
   const [userCardId] = useState(createId);
+  const replacedCardId = prefill?.replacedCardId;
+  const replacedCard = replacedCardId ? findHeldCard(wallet, replacedCardId) : undefined;
 
-  function saveValues({ terms, details, fee }: CardFormValues): boolean {
+  function saveValues({ terms, details, fee, replacedCardFee = 0 }: CardFormValues): boolean {
     const product = catalogCard ?? createCustomProduct(createId(), terms, fee.amount);
-    const result = dispatch(addCardEntry, { userCardId, product, details, fee });
+    const entry = { userCardId, product, details, fee };
+    const result = replacedCardId
+      ? dispatch(changeProduct, { ...entry, replacedCardId, replacedCardFee })
+      : dispatch(addCardEntry, entry);
     if (!result.ok && result.error.code === "premium-required") {
       requirePremium(
-        hasCardSlot(wallet)
+        hasCardSlot(wallet, replacedCardId)
           ? { feature: "household" }
           : { feature: "cards", catalogCardId: catalogCard?.id },
       );
@@ -66,13 +82,15 @@ export function useNewCardForm({ catalogCard, name = "", prefill }: NewCardOptio
     }
   }
 
-  return useCardForm({
+  const model = useCardForm({
     initialValues: {
       terms: catalogCard ? getProductTerms(catalogCard) : { ...DEFAULT_PRODUCT_TERMS, name },
       details: prefill ?? { ownerId: getDefaultOwnerId(wallet, today), anniversaryMonth: null },
       fee: { amount: catalogCard ? getListedFee(catalogCard, today) : 0, scope: "onward" },
+      replacedCardFee: replacedCard && getFeeEntry(replacedCard, today).amount,
     },
     saveValues,
     leaveScreen,
   });
+  return { ...model, replacedCard, submitLabel: replacedCard ? "Replace card" : "Add card" };
 }

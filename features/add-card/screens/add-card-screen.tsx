@@ -9,13 +9,14 @@ import { CatalogBrowser } from "../components/catalog-browser";
 import { useAddCardScreen } from "../hooks/use-add-card-screen";
 
 export function AddCardScreen({ navigation, route }: StackScreenProps<"AddCard">): ReactElement {
-  const { heldProductIds, addedCardCount, openCardSetup, openCustomCard } = useAddCardScreen(
-    route.params?.prefill,
-  );
+  const prefill = route.params?.prefill;
+  const { heldProductIds, addedCardCount, openCardSetup, openCustomCard } =
+    useAddCardScreen(prefill);
   const hasAddedCard = addedCardCount > 0;
+  const initialTitle = prefill?.replacedCardId ? "Pick the new card" : "Add a card";
   return (
     <Screen>
-      <StackHeader isModal title={hasAddedCard ? "Add another card" : "Add a card"}>
+      <StackHeader isModal title={hasAddedCard ? "Add another card" : initialTitle}>
         {hasAddedCard && <Chip role="button" isSelected label="Done" onPress={navigation.goBack} />}
       </StackHeader>
       {/* The key clears the search after each added card. */}

@@ -13,6 +13,7 @@ import { LabelFields } from "@/shared/card-form/label-fields";
 import { OwnerField } from "@/shared/card-form/owner-field";
 
 import { ProductSummary } from "../components/product-summary";
+import { ReplacedCardFields } from "../components/replaced-card-fields";
 import { useNewCardForm } from "../hooks/use-new-card-form";
 
 export function CardSetupScreen({ route }: StackScreenProps<"CardSetup">): ReactElement {
@@ -22,15 +23,19 @@ export function CardSetupScreen({ route }: StackScreenProps<"CardSetup">): React
     throw new Error(`The catalogue has no card with id=${catalogCardId}`);
   }
   const today = useToday();
-  const { form, submitForm } = useNewCardForm({ catalogCard: product, prefill });
+  const { form, submitForm, submitLabel, replacedCard } = useNewCardForm({
+    catalogCard: product,
+    prefill,
+  });
   const anniversaryPerks = groupAnniversaryPerks(listStandardPerks(product, today));
   return (
     <CardFormScreen
       form={form}
       title="Set up your card"
-      submitLabel="Add card"
+      submitLabel={submitLabel}
       onSubmit={submitForm}
     >
+      {replacedCard && <ReplacedCardFields form={form} card={replacedCard} />}
       <ProductSummary product={product} />
       <OwnerField form={form} />
       <AnniversaryFields form={form} perks={anniversaryPerks} />

@@ -9,12 +9,19 @@ import { OwnerField } from "@/shared/card-form/owner-field";
 import { ProductFields } from "@/shared/card-form/product-fields";
 import { Banner } from "@/shared/components/banner";
 
+import { ReplacedCardFields } from "../components/replaced-card-fields";
 import { useNewCardForm } from "../hooks/use-new-card-form";
 
 export function CustomCardScreen({ route }: StackScreenProps<"CustomCard">): ReactElement {
-  const { form, submitForm } = useNewCardForm(route.params ?? {});
+  const { form, submitForm, submitLabel, replacedCard } = useNewCardForm(route.params ?? {});
   return (
-    <CardFormScreen form={form} title="Create a card" submitLabel="Add card" onSubmit={submitForm}>
+    <CardFormScreen
+      form={form}
+      title="Create a card"
+      submitLabel={submitLabel}
+      onSubmit={submitForm}
+    >
+      {replacedCard && <ReplacedCardFields form={form} card={replacedCard} />}
       <ProductFields form={form} />
       <FeeFields form={form} />
       <AnniversaryFields form={form} perks={{ following: [], movable: [] }} />

@@ -55,7 +55,7 @@ export function CardOptionsSheet({ card, onClose }: CardOptionsSheetProps): Reac
             icon="swap-horizontal"
             label="Change product"
             description="After an upgrade or downgrade"
-            onPress={closeSheetBefore(actions.confirmProductChange)}
+            onPress={closeSheetBefore(actions.startProductChange)}
           />
         )}
         {card.closedOn ? (

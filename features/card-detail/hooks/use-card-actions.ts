@@ -11,7 +11,7 @@ import { requestConfirmation } from "@/shared/overlays/confirmation";
 import { useRequirePremium } from "@/shared/premium/premium-gate";
 
 interface CardActions {
-  readonly confirmProductChange: () => void;
+  readonly startProductChange: () => void;
   readonly confirmClose: () => void;
   readonly confirmDelete: () => void;
   /** Reopens the card, by way of the Paywall if that needs Premium. */
@@ -41,19 +41,9 @@ export function useCardActions(card: HeldCard): CardActions {
   const reference = { userCardId: card.id };
 
   return {
-    confirmProductChange: () =>
-      requestConfirmation({
-        title: `Replace ${label}?`,
-        message:
-          "This card closes and keeps its history. Then you pick the new one, with the same owner and anniversary.",
-        confirmLabel: "Close and pick new card",
-        onConfirm: () => {
-          if (reportResult(dispatch(closeCard, reference))) {
-            navigation.navigate("AddCard", {
-              prefill: { ownerId, anniversaryMonth, anniversaryDay },
-            });
-          }
-        },
+    startProductChange: () =>
+      navigation.navigate("AddCard", {
+        prefill: { ownerId, anniversaryMonth, anniversaryDay, replacedCardId: card.id },
       }),
     confirmClose: () =>
       requestConfirmation({
