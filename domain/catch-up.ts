@@ -20,12 +20,16 @@ export function listCatchUpPeriods(card: HeldCard, today: LocalDate): PerkPeriod
     .filter(({ isOpen }) => isOpen);
 }
 
+/** Returns the first day of `period` that catch-up covers. A period can begin before the fee year. */
+export function getCatchUpStart(period: PerkPeriod, today: LocalDate): LocalDate {
+  return getLaterDate(period.start, getCatchUpRange(period.card, today).start);
+}
+
 /**
  * Dates a catch-up claim, whose real date is unknown: the last day of `period` before the month in
  * which the card was added. If this fee year has no such day, it is the first possible one.
  */
 export function getCatchUpDate(period: PerkPeriod, today: LocalDate): LocalDate {
   const previousMonthEnd = addDays(getCalendarWindow("monthly", period.card.addedOn).start, -1);
-  const firstDate = getLaterDate(period.start, getCatchUpRange(period.card, today).start);
-  return getLaterDate(firstDate, getEarlierDate(period.end, previousMonthEnd));
+  return getLaterDate(getCatchUpStart(period, today), getEarlierDate(period.end, previousMonthEnd));
 }

@@ -69,10 +69,14 @@ export function isConditional(perk: CatalogPerk): boolean {
   return Boolean(perk.spendRequirement ?? perk.eligibility);
 }
 
-function applyCorrections(perk: CatalogPerk, state: PerkState, card: UserCard): CatalogPerk {
+/** Returns the reset basis that `perk` has on `card` unless the user corrects it. */
+export function getDefaultResetBasis(perk: CatalogPerk, card: UserCard): CatalogPerk["resetBasis"] {
   const followsAnniversary = card.resetsYearlyPerksOnAnniversary && perk.period === "annual";
-  const resetBasis =
-    state.resetBasisOverride ?? (followsAnniversary ? "anniversary" : perk.resetBasis);
+  return followsAnniversary ? "anniversary" : perk.resetBasis;
+}
+
+function applyCorrections(perk: CatalogPerk, state: PerkState, card: UserCard): CatalogPerk {
+  const resetBasis = state.resetBasisOverride ?? getDefaultResetBasis(perk, card);
   if (state.amountOverride !== undefined) {
     return { ...perk, resetBasis, amount: state.amountOverride, monthAmounts: undefined };
   }

@@ -35,6 +35,6 @@ captureState("catch-up-award", { scenario: "empty" }, async (page) => {
   await enterText(page, "Name", "Free night");
   await pressButton(page, "Add credit");
   await pressButton(page, "Catch up");
-  await pressControl(page, "checkbox", "Jan–Dec 2026, Free night");
+  await pressControl(page, "checkbox", "Nov–Dec 2026, Free night");
   await pressButton(page, "Log credits");
 });

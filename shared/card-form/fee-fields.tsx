@@ -29,10 +29,11 @@ interface FeeFieldsProps {
   readonly form: CardForm;
   /** The fee that returns after a one-year change. A new custom card has none. */
   readonly regularFee?: Cents;
+  readonly hint?: string;
 }
 
 /** The annual fee and, while it differs from `regularFee`, its scope and a way to restore that. */
-export function FeeFields({ form, regularFee }: FeeFieldsProps): ReactElement {
+export function FeeFields({ form, regularFee, hint }: FeeFieldsProps): ReactElement {
   const { control } = form;
   const renewalLabel = formatShortDate(useRenewalDate(form), useToday());
   const amount = parseMoneyInput(useWatch({ control, name: "fee.amount" }));
@@ -52,6 +53,7 @@ export function FeeFields({ form, regularFee }: FeeFieldsProps): ReactElement {
         control={control}
         name="fee.amount"
         label="Annual fee"
+        hint={hint}
         isMoney
         trailing={
           isChanged && (

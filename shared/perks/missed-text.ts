@@ -8,12 +8,12 @@ import { joinPhrases } from "@/shared/layout/phrases";
  */
 export function describeMissedAmount(period: PerkPeriod): string | undefined {
   const { card, claimed, remaining } = period;
-  const missedText = `${formatMoney(remaining)} missed`;
+  const missedText = `${formatMoney(remaining)}\u00A0missed`;
   if (remaining === 0) {
     return undefined;
   }
   if (claimed > 0) {
-    return joinPhrases(`${formatMoney(claimed)} used`, missedText);
+    return joinPhrases(`${formatMoney(claimed)}\u00A0used`, missedText);
   }
   if (!card.isEditable) {
     return missedText;

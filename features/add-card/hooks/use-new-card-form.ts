@@ -86,7 +86,11 @@ export function useNewCardForm({
     initialValues: {
       terms: catalogCard ? getProductTerms(catalogCard) : { ...DEFAULT_PRODUCT_TERMS, name },
       details: prefill ?? { ownerId: getDefaultOwnerId(wallet, today), anniversaryMonth: null },
-      fee: { amount: catalogCard ? getListedFee(catalogCard, today) : 0, scope: "onward" },
+      fee: {
+        amount: catalogCard ? getListedFee(catalogCard, today) : 0,
+        // A fee that differs after a product change is usually prorated.
+        scope: replacedCard ? "year" : "onward",
+      },
       replacedCardFee: replacedCard && getFeeEntry(replacedCard, today).amount,
     },
     saveValues,

@@ -39,7 +39,11 @@ export function CardSetupScreen({ route }: StackScreenProps<"CardSetup">): React
       <ProductSummary product={product} />
       <OwnerField form={form} />
       <AnniversaryFields form={form} perks={anniversaryPerks} />
-      <FeeFields form={form} regularFee={getListedFee(product, today)} />
+      <FeeFields
+        form={form}
+        regularFee={getListedFee(product, today)}
+        hint={replacedCard && "If it was prorated, enter what you paid."}
+      />
       <LabelFields form={form} />
     </CardFormScreen>
   );

@@ -61,6 +61,19 @@ describe("a product change", () => {
     expect((await readStoredWallet(services)).userCards[1]).toMatchObject(details);
   });
 
+  it("charges the listed fee after a prorated one", async () => {
+    await openNewProduct(createTestWallet({ cards: [{ anniversaryMonth: 6 }] }));
+    await enterText("Annual fee", "40");
+    await pressButton("Replace card");
+    expect(screen.getByText("Renews Jun 1, when the fee becomes $325.")).toBeOnTheScreen();
+  });
+
+  it("counts the new card's captured value from the change", async () => {
+    await openNewProduct();
+    await pressButton("Replace card");
+    expect(screen.getByLabelText("$0 captured since Apr 20")).toBeOnTheScreen();
+  });
+
   it("ends on the Card Detail of the new card", async () => {
     await openNewProduct();
     await pressButton("Replace card");

@@ -2,7 +2,7 @@ import { type ReactElement } from "react";
 import { View } from "react-native";
 
 import { useToday } from "@/core/store/hooks";
-import { formatShortDate } from "@/domain/dates";
+import { formatShortDate, getLaterDate } from "@/domain/dates";
 import { formatCount, formatMoney } from "@/domain/money";
 import { type CardSummary } from "@/domain/wallet-summary";
 import { CardFace } from "@/shared/cards/card-face";
@@ -16,7 +16,7 @@ export function CapturedFace({ summary }: { readonly summary: CardSummary }): Re
   const { issuer, name, faceColor } = card.product;
   const timeSpan = card.closedOn
     ? "in its last fee year"
-    : `since ${formatShortDate(feeYear.start, today)}`;
+    : `since ${formatShortDate(getLaterDate(feeYear.start, card.openedAt), today)}`;
   return (
     <CardFace
       faceColor={faceColor}

@@ -31,6 +31,12 @@ describe("closing a card", () => {
     await pressButton("Mark as closed");
   }
 
+  it("first says how long its fee counts", async () => {
+    await openCard(createTestWallet());
+    await selectCardOption("Close card");
+    expect(screen.getByText(/\$250 fee counts in your net total through Dec 31/)).toBeOnTheScreen();
+  });
+
   it("keeps what it captured", async () => {
     await closeCardWithClaim();
     expect(screen.getByLabelText("$10 captured in its last fee year")).toBeOnTheScreen();

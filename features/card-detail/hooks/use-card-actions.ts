@@ -1,11 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { useDispatch, useWallet } from "@/core/store/hooks";
+import { useDispatch, useToday, useWallet } from "@/core/store/hooks";
 import { closeCard, deleteCard, reopenCard } from "@/domain/actions/cards";
 import { sumBy } from "@/domain/collections";
+import { formatShortDate, type LocalDate } from "@/domain/dates";
 import { type HeldCard } from "@/domain/held-cards";
+import { formatMoney } from "@/domain/money";
 import { formatList, formatQuantity } from "@/domain/text";
 import { type Wallet } from "@/domain/wallet";
+import { summarizeCard } from "@/domain/wallet-summary";
 import { reportResult } from "@/shared/feedback/toast-store";
 import { requestConfirmation } from "@/shared/overlays/confirmation";
 import { useRequirePremium } from "@/shared/premium/premium-gate";
@@ -16,6 +19,15 @@ interface CardActions {
   readonly confirmDelete: () => void;
   /** Reopens the card, by way of the Paywall if that needs Premium. */
   readonly requestReopen: () => void;
+}
+
+function describeClosure(card: HeldCard, today: LocalDate): string {
+  const { fee, feeYear } = summarizeCard(card, today);
+  const feeSentence =
+    fee > 0
+      ? ` Its ${formatMoney(fee)} fee counts in your net total through ${formatShortDate(feeYear.end, today)}.`
+      : "";
+  return `Its history stays, and its credits and reminders stop.${feeSentence} This doesn’t cancel the card with your issuer.`;
 }
 
 function describeDeletion(wallet: Wallet, card: HeldCard): string {
@@ -35,6 +47,7 @@ function describeDeletion(wallet: Wallet, card: HeldCard): string {
 export function useCardActions(card: HeldCard): CardActions {
   const navigation = useNavigation();
   const wallet = useWallet();
+  const today = useToday();
   const dispatch = useDispatch();
   const requirePremium = useRequirePremium();
   const { label, ownerId, anniversaryMonth, anniversaryDay } = card;
@@ -48,8 +61,7 @@ export function useCardActions(card: HeldCard): CardActions {
     confirmClose: () =>
       requestConfirmation({
         title: `Close ${label}?`,
-        message:
-          "Its history stays, and its credits and reminders stop. This doesn’t cancel the card with your issuer.",
+        message: describeClosure(card, today),
         confirmLabel: "Mark as closed",
         onConfirm: () => reportResult(dispatch(closeCard, reference), `Closed ${label}`),
       }),

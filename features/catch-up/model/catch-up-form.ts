@@ -1,6 +1,6 @@
 import * as z from "zod";
 
-import { getCatchUpDate, listCatchUpPeriods } from "@/domain/catch-up";
+import { getCatchUpDate, getCatchUpStart, listCatchUpPeriods } from "@/domain/catch-up";
 import { groupBy, sumBy } from "@/domain/collections";
 import { formatDate, type LocalDate } from "@/domain/dates";
 import { type HeldCard, type HeldPerk } from "@/domain/held-cards";
@@ -45,7 +45,9 @@ export type CatchUpValues = z.output<typeof catchUpSchema>;
  * Formats "Feb", "Jan–Jun" or, for a range that ended before the year of `today`, "Jul–Dec 2026".
  * A running period is "Sep so far" or "Used since Jul".
  */
-function formatPeriodLabel({ perk, start, end }: PerkPeriod, today: LocalDate): string {
+function formatPeriodLabel(period: PerkPeriod, today: LocalDate): string {
+  const { perk, end } = period;
+  const start = getCatchUpStart(period, today);
   const formatMonth = (date: LocalDate): string =>
     formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? "MMM" : "MMM yyyy");
   const startMonth = formatDate(start, "MMM");

@@ -100,7 +100,7 @@ describe("catching up", () => {
       { anniversaryMonth: 6, anniversaryDay: 15 },
     );
     const services = await openCatchUp(wallet);
-    await logPeriod("Jan–Jun");
+    await logPeriod("Jun");
     expect(await readClaims(services)).toMatchObject([{ claimedOn: "2027-06-30" }]);
   });
 
@@ -150,7 +150,14 @@ describe("catching up", () => {
 
   it("labels a range of last year with its year", async () => {
     await openCatchUp(createNewWallet({ period: "annual" }, { anniversaryMonth: 11 }));
-    expect(screen.getByRole("checkbox", { name: "Jan–Dec 2026, Dining credit" })).toBeOnTheScreen();
+    expect(screen.getByRole("checkbox", { name: "Nov–Dec 2026, Dining credit" })).toBeOnTheScreen();
+  });
+
+  it("names only the part of a period that is in the fee year", async () => {
+    await openCatchUp(createNewWallet({ period: "annual" }, { anniversaryMonth: 3 }));
+    expect(
+      screen.getByRole("checkbox", { name: "Used since Mar, Dining credit" }),
+    ).toBeOnTheScreen();
   });
 
   it("asks before discarding a selection", async () => {

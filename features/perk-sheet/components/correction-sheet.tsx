@@ -5,9 +5,10 @@ import * as z from "zod";
 
 import { useDispatch } from "@/core/store/hooks";
 import { correctPerk } from "@/domain/actions/perks";
-import { type CardPerk, type HeldPerk } from "@/domain/held-cards";
+import { getDefaultResetBasis, type CardPerk, type HeldPerk } from "@/domain/held-cards";
 import { formatMoneyInput } from "@/domain/money";
 import { resetBasisSchema } from "@/domain/schemas/catalog";
+import { formatList } from "@/domain/text";
 import { TextButton } from "@/shared/components/button";
 import { reportResult } from "@/shared/feedback/toast-store";
 import { moneyTextSchema, positiveMoneyTextSchema } from "@/shared/forms/field-schemas";
@@ -15,6 +16,8 @@ import { FormSheet } from "@/shared/forms/form-sheet";
 import { FormTextField } from "@/shared/forms/form-text-field";
 import { formatPerkTerms } from "@/shared/perks/perk-labels";
 import { ResetBasisField } from "@/shared/perks/reset-basis-field";
+
+import { listMonthAmounts } from "../model/month-amounts-text";
 
 const creditSchema = z.object({ amount: positiveMoneyTextSchema, resetBasis: resetBasisSchema });
 
@@ -32,7 +35,7 @@ export function CorrectionSheet({
   onClose,
 }: CardPerk & { readonly onClose: () => void }): ReactElement {
   const dispatch = useDispatch();
-  const { terms, defaultTerms, state } = perk;
+  const { terms, defaultTerms } = perk;
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(terms.certificate ? certificateSchema : creditSchema),
     defaultValues: { amount: formatMoneyInput(terms.amount), resetBasis: terms.resetBasis },
@@ -49,7 +52,8 @@ export function CorrectionSheet({
   const saveForm = handleSubmit((form) =>
     saveCorrection({
       amount: form.amount === defaultTerms.amount ? undefined : form.amount,
-      resetBasis: form.resetBasis === terms.resetBasis ? state.resetBasisOverride : form.resetBasis,
+      resetBasis:
+        form.resetBasis === getDefaultResetBasis(defaultTerms, card) ? undefined : form.resetBasis,
     }),
   );
 
@@ -68,7 +72,7 @@ export function CorrectionSheet({
           control={control}
           name="amount"
           label="Amount"
-          hint={`The default is ${formatPerkTerms(defaultTerms)}.`}
+          hint={`The default is ${formatList([formatPerkTerms(defaultTerms), ...listMonthAmounts(defaultTerms)])}.`}
         />
       )}
       {terms.period !== "multiyear" && (

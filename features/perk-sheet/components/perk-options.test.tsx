@@ -115,6 +115,16 @@ describe("correcting a catalogue credit", () => {
     expect(screen.getByText("Resets May 15")).toBeOnTheScreen();
   });
 
+  it("is no longer marked as edited once the default reset basis is picked again", async () => {
+    await renderPerkSheet(
+      applyAction(createTestWallet(), correctPerk, { ...PERK_KEY, resetBasis: "anniversary" }),
+    );
+    await pressButton("Edit credit, Edited");
+    await pressControl("radio", "Calendar");
+    await pressButton("Save");
+    expect(screen.getByRole("button", { name: /^Edit credit/ })).not.toHaveTextContent(/Edited/);
+  });
+
   it("returns to the default", async () => {
     await renderPerkSheet(
       applyAction(createTestWallet(), correctPerk, { ...PERK_KEY, amount: 1500 }),

@@ -7,7 +7,6 @@ import { REWARD_CURRENCIES } from "@/catalog/catalog";
 import { useDispatch, useWallet, useWalletStore } from "@/core/store/hooks";
 import { isWholeCredit } from "@/domain/actions/auto-claims";
 import { setTrackingMode } from "@/domain/actions/perks";
-import { formatMonthNumber } from "@/domain/dates";
 import { type CardPerk, type HeldPerk } from "@/domain/held-cards";
 import { formatMoney, formatMoneyInput } from "@/domain/money";
 import { isMultiYear } from "@/domain/perk-periods";
@@ -23,6 +22,8 @@ import { positiveMoneyTextSchema } from "@/shared/forms/field-schemas";
 import { FormSheet } from "@/shared/forms/form-sheet";
 import { FormTextField } from "@/shared/forms/form-text-field";
 import { confirmEnrollment } from "@/shared/perks/use-claim";
+
+import { listMonthAmounts } from "../model/month-amounts-text";
 
 const MANUAL_LABEL = "I claim it myself";
 
@@ -67,9 +68,7 @@ function describeAutoAmount(terms: CatalogPerk, amountText: string): string {
   if (!isWholeCredit(terms, positiveMoneyTextSchema.safeParse(amountText).data)) {
     return "Claimed once a period, up to what’s left.";
   }
-  const monthTexts = Object.entries(terms.monthAmounts ?? {}).map(
-    ([month, amount]) => `${formatMoney(amount)} in ${formatMonthNumber(Number(month))}`,
-  );
+  const monthTexts = listMonthAmounts(terms);
   return monthTexts.length > 0
     ? `The whole credit, so ${formatList(monthTexts)}.`
     : "The whole credit. Enter less for a smaller bill.";
