@@ -1,6 +1,7 @@
 import fc from "fast-check";
 
 import { createContext, createSequentialId } from "@/dev/samples/builders";
+import { listMissedDeadlines } from "@/test/queries";
 import { applyAction, createPerk, createTestWallet } from "@/test/wallets";
 
 import { parseBackup, serializeBackup } from "../backup";
@@ -105,6 +106,16 @@ it("restores the totals when a claim is undone", () => {
     expect(summarizeWallet(undoneWallet, today).totals).toEqual(
       summarizeWallet(wallet, today).totals,
     );
+  });
+});
+
+it("keeps the missed periods when an anniversary edit is reverted", () => {
+  assertAfterAnySteps(({ wallet, today }) => {
+    const { id: userCardId, anniversaryMonth } = wallet.userCards[0];
+    const setMonth = (current, month) =>
+      applyAction(current, editCard, { userCardId, details: { anniversaryMonth: month }, today });
+    const revertedWallet = setMonth(setMonth(wallet, 5), anniversaryMonth);
+    expect(listMissedDeadlines(revertedWallet, today)).toEqual(listMissedDeadlines(wallet, today));
   });
 });
 

@@ -144,6 +144,7 @@ it("claims the current period when switched on after its periods moved while it 
 describe("a $15 credit that is $35 in December", () => {
   const terms = { amount: 1500, monthAmounts: { 12: 3500 } };
   const manualWallet = createTestWallet({ perks: [createPerk(terms)] });
+  const catalog = [createProduct({ catalogVersion: 2, perks: [createPerk({ amount: 2000 })] })];
   const enableInNovember = (amount, wallet = manualWallet) =>
     enableAuto(wallet, { amount, today: "2027-11-09" });
   const correctAmount = (wallet, amount) =>
@@ -169,9 +170,18 @@ describe("a $15 credit that is $35 in December", () => {
   });
 
   it("follows a catalogue price from the current period", () => {
-    const catalog = [createProduct({ catalogVersion: 2, perks: [createPerk({ amount: 2000 })] })];
     const wallet = refreshWallet(enableInNovember(1500), catalog, createContext("2028-01-05"));
     expect(listAmounts(launchOn(wallet, "2028-02-05"))).toEqual([1500, 3500, 2000, 2000]);
+  });
+
+  it("keeps the last claim of a closed card through a catalogue price", () => {
+    const wallet = applyAction(enableInNovember(1500), closeCard, {
+      ...PERK_KEY,
+      today: "2027-11-15",
+    });
+    expect(listAmounts(refreshWallet(wallet, catalog, createContext("2027-11-20")))).toEqual([
+      1500,
+    ]);
   });
 
   it("leaves a manual claim unchanged by a correction", () => {

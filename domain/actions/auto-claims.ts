@@ -68,7 +68,8 @@ export function resizeAutoClaim(wallet: Wallet, period: PerkPeriod): Wallet {
   const claim = activeClaims.find(
     ({ isAutomatic, claimedOn }) => isAutomatic && isInWindow(claimedOn, period),
   );
-  if (!claim || trackingMode !== "auto" || state.autoClaim?.amount !== undefined) {
+  const claimsWholeCredit = trackingMode === "auto" && state.autoClaim?.amount === undefined;
+  if (!claim || !claimsWholeCredit || !period.card.isEditable) {
     return wallet;
   }
   const amount = claim.amount + period.amount - period.claimed;

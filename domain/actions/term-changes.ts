@@ -2,7 +2,7 @@ import { indexBy } from "../collections";
 import { addDays, type DateWindow, type LocalDate } from "../dates";
 import { isPerkTracked, listHeldCards, type CardPerk } from "../held-cards";
 import { getPeriodWindow } from "../periods";
-import { getPerkPeriod } from "../perk-periods";
+import { getPerkPeriod, type PerkPeriod } from "../perk-periods";
 import { type PerkState } from "../schemas/wallet";
 import { getNextPastTerms } from "../tracking-history";
 import { type Wallet } from "../wallet";
@@ -36,26 +36,37 @@ interface PerkChange {
   readonly current: CardPerk;
 }
 
-function recordPerkChange(
-  wallet: Wallet,
+function isRescheduled(previous: CardPerk, current: CardPerk, today: LocalDate): boolean {
+  return serializeSchedule(previous, today) !== serializeSchedule(current, today);
+}
+
+function getChangedState(
   { previous, current }: PerkChange,
   today: LocalDate,
-): Wallet {
+): PerkState | undefined {
   if (!previous || hasStartedTracking(previous, current)) {
-    return upsertPerkStates(wallet, [{ ...current.perk.state, termsChangedOn: today }]);
+    return { ...current.perk.state, termsChangedOn: today };
   }
   const pastTerms = getNextPastTerms(previous, current, today);
   if (!pastTerms) {
-    return wallet;
+    return undefined;
   }
   const state = { ...current.perk.state, pastTerms };
   const period = getPerkPeriod(current.card, current.perk, today);
-  if (!period) {
-    return upsertPerkStates(wallet, [state]);
+  return period && isRescheduled(previous, current, today) ? skipAutoClaim(state, period) : state;
+}
+
+/** Returns the current period if it kept its dates and changed its value. */
+function getRepricedPeriod(
+  { previous, current }: PerkChange,
+  today: LocalDate,
+): PerkPeriod | undefined {
+  if (!previous || isRescheduled(previous, current, today)) {
+    return undefined;
   }
-  return serializeSchedule(previous, today) === serializeSchedule(current, today)
-    ? upsertPerkStates(resizeAutoClaim(wallet, period), [state])
-    : upsertPerkStates(wallet, [skipAutoClaim(state, period)]);
+  const previousPeriod = getPerkPeriod(previous.card, previous.perk, today);
+  const period = getPerkPeriod(current.card, current.perk, today);
+  return period?.amount === previousPeriod?.amount ? undefined : period;
 }
 
 /**
@@ -80,5 +91,7 @@ export function recordTermChanges(
       return { previous, current: { card, perk } };
     });
   });
-  return changes.reduce((wallet, change) => recordPerkChange(wallet, change, today), nextWallet);
+  const states = changes.flatMap((change) => getChangedState(change, today) ?? []);
+  const repricedPeriods = changes.flatMap((change) => getRepricedPeriod(change, today) ?? []);
+  return repricedPeriods.reduce(resizeAutoClaim, upsertPerkStates(nextWallet, states));
 }
