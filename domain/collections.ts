@@ -21,12 +21,23 @@ export function indexBy<T, K>(items: readonly T[], getKey: (item: T) => K): Map<
   return new Map(items.map((item) => [getKey(item), item]));
 }
 
+export function getRequired<T>(recordsById: ReadonlyMap<string, T>, id: string): T {
+  const record = recordsById.get(id);
+  if (record === undefined) {
+    throw new Error(`recordsById has no record with id=${id}`);
+  }
+  return record;
+}
+
 /** Caches the result of `compute` for each immutable `input` until that input is collected. */
 export function memoizeByIdentity<I extends object, O>(compute: (input: I) => O): (input: I) => O {
   const cache = new WeakMap<I, O>();
   return (input) => {
-    const output = cache.get(input) ?? compute(input);
-    cache.set(input, output);
+    let output = cache.get(input);
+    if (output === undefined) {
+      output = compute(input);
+      cache.set(input, output);
+    }
     return output;
   };
 }

@@ -1,4 +1,4 @@
-import { groupBy, indexBy, memoizeByIdentity, memoizeLatest } from "./collections";
+import { getRequired, groupBy, indexBy, memoizeByIdentity, memoizeLatest } from "./collections";
 import { compareDates } from "./dates";
 import { getReadOnlyCardIds } from "./free-tier";
 import { type CatalogCard, type CatalogPerk } from "./schemas/catalog";
@@ -46,14 +46,14 @@ interface CardSources extends Pick<HeldCard, "product" | "owner" | "name" | "isR
 
 const NO_CLAIMS: Claim[] = [];
 
-const groupActiveClaims = memoizeByIdentity((claims: readonly Claim[]) => {
-  const claimsByPerkId = groupBy(claims, (claim) => (claim.undone ? undefined : claim.perkId));
-  claimsByPerkId.delete(undefined);
-  for (const perkClaims of claimsByPerkId.values()) {
-    perkClaims.reverse().sort((first, second) => compareDates(second.claimedOn, first.claimedOn));
-  }
-  return claimsByPerkId;
-});
+/** Groups the claims that are not undone by perk id, latest `claimedOn` first. */
+function groupActiveClaims(claims: readonly Claim[]): Map<string, Claim[]> {
+  const activeClaims = claims
+    .filter((claim) => !claim.undone)
+    .sort((first, second) => compareDates(first.claimedOn, second.claimedOn))
+    .reverse();
+  return groupBy(activeClaims, (claim) => claim.perkId);
+}
 
 function createPerkState({ userCardId, perkId }: PerkKey): PerkState {
   return { userCardId, perkId, enrolled: false, reminderOffsetDays: null };
@@ -120,7 +120,6 @@ function areSourcesEqual(first: CardSources, second: CardSources): boolean {
 const joinCard = memoizeLatest((card: UserCard, sources: CardSources): HeldCard => {
   const { product, owner, name, isReadOnly } = sources;
   return {
-    ...card,
     product,
     owner,
     name,
@@ -128,16 +127,9 @@ const joinCard = memoizeLatest((card: UserCard, sources: CardSources): HeldCard 
     isReadOnly,
     isEditable: !isReadOnly && !card.closedOn,
     perks: joinPerks(card, sources),
+    ...card,
   };
 }, areSourcesEqual);
-
-function getRequired<T>(recordsById: ReadonlyMap<string, T>, id: string): T {
-  const record = recordsById.get(id);
-  if (record === undefined) {
-    throw new Error(`The wallet references id=${id}, which it does not contain`);
-  }
-  return record;
-}
 
 /** Names each card, adding the last digits or an ordinal where one owner's cards read alike. */
 function assignCardNames(

@@ -1,6 +1,6 @@
 import * as z from "zod";
 
-import { groupBy } from "./collections";
+import { getRequired, groupBy, indexBy } from "./collections";
 import { getEarlierDate, getLaterDate, toLocalDate, type LocalDate } from "./dates";
 import { findExceededLimit, findInconsistency, type CompleteDocument } from "./document-checks";
 import { listHeldCards, type CardPerk, type HeldCard } from "./held-cards";
@@ -47,10 +47,6 @@ function describeInvalidPath([section, index, ...keys]: readonly PropertyKey[]):
     : `its ${sectionName} can’t be read`;
 }
 
-function hasClaimDate(claim: DocumentClaim): claim is Claim {
-  return claim.claimedOn !== undefined;
-}
-
 /** `periodStart` can be from an earlier anniversary or from terms that the perk no longer has. */
 function getPeriodEnd({ card, perk }: CardPerk, periodStart: LocalDate): LocalDate {
   const period = getPerkPeriod(card, perk, periodStart);
@@ -58,14 +54,31 @@ function getPeriodEnd({ card, perk }: CardPerk, periodStart: LocalDate): LocalDa
 }
 
 /** Dates a claim without `claimedOn` by `claimedAt`, clamped into the period of `periodStart`. */
-function inferClaimDate(claim: DocumentClaim, card: HeldCard): Claim {
-  const perk = card.perks.find(({ terms }) => terms.id === claim.perkId);
-  const periodEnd = perk && getPeriodEnd({ card, perk }, claim.periodStart);
-  const enteredOn = toLocalDate(new Date(claim.claimedAt));
-  return {
-    ...claim,
-    claimedOn: getEarlierDate(getLaterDate(enteredOn, claim.periodStart), periodEnd),
-  };
+function inferClaimDate({ claimedAt, periodStart }: DocumentClaim, cardPerk: CardPerk): LocalDate {
+  const enteredOn = toLocalDate(new Date(claimedAt));
+  return getEarlierDate(getLaterDate(enteredOn, periodStart), getPeriodEnd(cardPerk, periodStart));
+}
+
+/**
+ * Copies the claims of `card`, so that they are adjacent in memory and share the id strings of
+ * their perk. Without that, cache misses dominate every pass over a large wallet.
+ */
+function buildClaims(card: HeldCard, claims: readonly DocumentClaim[]): Claim[] {
+  const perksById = indexBy(card.perks, ({ key }) => key.perkId);
+  return claims.map((claim) => {
+    const perk = getRequired(perksById, claim.perkId);
+    return {
+      id: claim.id,
+      userCardId: card.id,
+      perkId: perk.key.perkId,
+      amount: claim.amount,
+      claimedAt: claim.claimedAt,
+      periodStart: claim.periodStart,
+      undone: claim.undone,
+      claimedOn: claim.claimedOn ?? inferClaimDate(claim, { card, perk }),
+      isAutomatic: claim.isAutomatic,
+    } satisfies Record<keyof Claim, unknown>;
+  });
 }
 
 function buildWallet(document: WalletDocument, cardSnapshots: CatalogCard[]): Wallet {
@@ -87,11 +100,9 @@ function buildWallet(document: WalletDocument, cardSnapshots: CatalogCard[]): Wa
   const documentClaims = groupBy(document.claims, (claim) => claim.userCardId);
   const claimsByCardId = new Map<string, Claim[]>();
   for (const card of listHeldCards(wallet)) {
-    const claims = documentClaims
-      .get(card.id)
-      ?.map((claim) => (hasClaimDate(claim) ? claim : inferClaimDate(claim, card)));
+    const claims = documentClaims.get(card.id);
     if (claims) {
-      claimsByCardId.set(card.id, claims);
+      claimsByCardId.set(card.id, buildClaims(card, claims));
     }
   }
   return { ...wallet, claimsByCardId };

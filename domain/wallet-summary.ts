@@ -56,11 +56,11 @@ export const summarizeCard = memoizeLatest((card: HeldCard, today: LocalDate): C
     return { id: perk.terms.id, remaining, perk, period };
   });
   return {
-    ...getFeeYearResult(card, feeYear),
     id: card.id,
     card,
     countsInNet: today <= feeYear.end,
     perks,
+    ...getFeeYearResult(card, feeYear),
   };
 });
 
@@ -101,6 +101,6 @@ export function summarizeCards(cards: readonly HeldCard[], today: LocalDate): Wa
   };
 }
 
-export function summarizeWallet(wallet: Wallet, today: LocalDate): WalletSummary {
-  return summarizeCards(listHeldCards(wallet), today);
-}
+export const summarizeWallet = memoizeLatest((wallet: Wallet, today: LocalDate): WalletSummary =>
+  summarizeCards(listHeldCards(wallet), today),
+);
