@@ -1,5 +1,5 @@
 import { compareDates, countDaysLeft, getLaterDate, isInWindow, type LocalDate } from "./dates";
-import { getCalendarWindow } from "./periods";
+import { getNextDeadline } from "./next-deadline";
 import {
   MAX_WIDGET_CREDIT_COUNT,
   SNAPSHOT_LIFETIME_DAYS,
@@ -48,8 +48,7 @@ function getCreditContent(groups: readonly CreditGroup[], date: LocalDate): Widg
     const startDates = groups.map(({ start }) => start).sort(compareDates);
     return { kind: "all-claimed", nextCreditOn: startDates.find((start) => start > date) };
   }
-  const nextGroup = currentGroups.find(({ remaining }) => remaining > 0) ?? currentGroups[0];
-  const deadline = getLaterDate(getCalendarWindow("monthly", date).end, nextGroup?.end);
+  const deadline = getNextDeadline(currentGroups, date);
   return {
     kind: "open",
     total: sumBalances(currentGroups.filter(({ end }) => end <= deadline)),
