@@ -1,4 +1,4 @@
-import { type ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -55,7 +55,7 @@ export function Span({
   );
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = "body",
   color,
   ...props
@@ -69,4 +69,4 @@ export function Text({
       color={color ?? (MUTED_VARIANTS.includes(variant) ? "muted" : "text")}
     />
   );
-}
+});
