@@ -7,10 +7,11 @@ import {
   type DateWindow,
   type LocalDate,
 } from "./dates";
-import { type CardPerk, type HeldCard, type HeldPerk } from "./held-cards";
+import { findCardPerk, type CardPerk, type HeldCard, type HeldPerk } from "./held-cards";
 import { type Cents } from "./money";
 import { getPeriodWindow, listPeriodWindows, MONTHS_PER_PERIOD } from "./periods";
 import { type CatalogPerk } from "./schemas/catalog";
+import { type PerkKey, type Wallet } from "./wallet";
 
 /** One period of one held perk, cut to the perk's start and end dates, with its balance. */
 export interface PerkPeriod extends CardPerk, DateWindow {
@@ -130,6 +131,15 @@ export function getPerkPeriod(
       ? getMultiYearCycle(perk, date)
       : getPeriodWindow({ period, resetBasis }, card, date);
   return createPerkPeriod(card, perk, window);
+}
+
+export function findPerkPeriod(
+  wallet: Wallet,
+  key: PerkKey,
+  date: LocalDate,
+): PerkPeriod | undefined {
+  const cardPerk = findCardPerk(wallet, key);
+  return cardPerk && getPerkPeriod(cardPerk.card, cardPerk.perk, date);
 }
 
 /** Returns the one-tap amount: the lesser of the remaining amount and the per-use cap. */

@@ -1,5 +1,5 @@
 import { NavigationContext } from "@react-navigation/native";
-import { createContext, use, useCallback, useSyncExternalStore } from "react";
+import { createContext, startTransition, use, useEffect, useState } from "react";
 import { useStore } from "zustand";
 
 import { type LocalDate } from "@/domain/dates";
@@ -8,7 +8,8 @@ import { type Wallet } from "@/domain/wallet";
 
 import { type WalletState, type WalletStore } from "./wallet-store";
 
-const UNFOCUSED_UPDATE_DELAY_MS = 40;
+/** Long enough for the focused screen to have drawn a change in full. */
+const UNFOCUSED_UPDATE_DELAY_MS = 300;
 
 export const WalletStoreContext = createContext<WalletStore | null>(null);
 
@@ -25,29 +26,42 @@ export function useWalletState<T>(selector: (state: WalletState) => T): T {
   return useStore(useWalletStore(), selector);
 }
 
-/** A screen that is not focused follows a change later, so that it never delays the tap. */
-export function useWallet(): Wallet {
+/**
+ * An `urgent` caller follows a change in the frame that answers the tap, and a `deferred` one in a
+ * transition after it. On a screen that is not focused, either follows later or on focus.
+ */
+export function useWallet(priority: "urgent" | "deferred" = "urgent"): Wallet {
   const store = useWalletStore();
   const navigation = use(NavigationContext);
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      let timeoutId: ReturnType<typeof setTimeout> | undefined;
-      const unsubscribe = store.subscribe(() => {
-        clearTimeout(timeoutId);
-        if (navigation?.isFocused() === false) {
-          timeoutId = setTimeout(onChange, UNFOCUSED_UPDATE_DELAY_MS);
-        } else {
-          onChange();
-        }
-      });
-      return () => {
-        clearTimeout(timeoutId);
-        unsubscribe();
-      };
-    },
-    [store, navigation],
-  );
-  return useSyncExternalStore(subscribe, () => store.getState().wallet);
+  const [wallet, setWallet] = useState(store.getState().wallet);
+
+  useEffect(() => {
+    let timeoutId: ReturnType<typeof setTimeout> | undefined;
+    const readWallet = (): void => setWallet(store.getState().wallet);
+    // The store can change between the first render and this effect.
+    readWallet();
+    const unsubscribeFromFocus = navigation?.addListener("focus", readWallet);
+    const unsubscribeFromStore = store.subscribe((state, previousState) => {
+      if (state.wallet === previousState.wallet) {
+        return;
+      }
+      clearTimeout(timeoutId);
+      if (navigation?.isFocused() === false) {
+        timeoutId = setTimeout(() => startTransition(readWallet), UNFOCUSED_UPDATE_DELAY_MS);
+      } else if (priority === "deferred") {
+        startTransition(readWallet);
+      } else {
+        readWallet();
+      }
+    });
+    return () => {
+      clearTimeout(timeoutId);
+      unsubscribeFromFocus?.();
+      unsubscribeFromStore();
+    };
+  }, [store, navigation, priority]);
+
+  return wallet;
 }
 
 export function useToday(): LocalDate {

@@ -12,7 +12,7 @@ import { BonusSummary } from "./bonus-summary";
 
 /** The sign-up bonus of `card`, or a row that adds one. Empty if there is none to show or add. */
 export function BonusSection({ card }: { readonly card: HeldCard }): ReactElement | null {
-  const bonus = findBonus(useWallet(), card.id);
+  const bonus = findBonus(useWallet("deferred"), card.id);
   const [isEditing, setIsEditing] = useState(false);
   const openSheet = (): void => setIsEditing(true);
   if (!bonus && !card.isEditable) {

@@ -6,5 +6,5 @@ import { type RewardCurrency } from "@/domain/schemas/catalog";
 
 /** Returns the currency that `card` earns, at the user's valuation. */
 export function useCardCurrency(card: HeldCard): RewardCurrency {
-  return getValuedCurrency(useWallet(), card.product.rewardCurrency, REWARD_CURRENCIES);
+  return getValuedCurrency(useWallet("deferred"), card.product.rewardCurrency, REWARD_CURRENCIES);
 }

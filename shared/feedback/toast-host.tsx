@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from "react";
+import { useDeferredValue, useEffect, type ReactElement } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { FLOATING_SHADOW } from "@/config/design-tokens";
@@ -58,7 +58,8 @@ interface ToastHostProps {
 
 /** Draws toasts above the tab bar, or under the status bar while a sheet covers the bottom. */
 export function ToastHost({ persistentToast }: ToastHostProps): ReactElement {
-  const toast = useToastStore((state) => state.toast);
+  // Deferred, so that the change that the toast reports is drawn first.
+  const toast = useDeferredValue(useToastStore((state) => state.toast));
   const top = useSafeAreaInsets().top + 8;
   const bottom = useTabBarOffset() + TAB_BAR_HEIGHT + 20;
   const position = useIsSheetOpen() ? { top } : { bottom };

@@ -13,6 +13,7 @@ import { Touchable } from "@/shared/components/touchable";
 import { useWidthClass } from "@/shared/layout/width-class";
 
 import { useClaim } from "./use-claim";
+import { useLivePeriod } from "./use-live-period";
 
 const MAX_INLINE_AMOUNT_LENGTH = "$9.99".length;
 
@@ -60,7 +61,8 @@ interface ClaimButtonProps {
  * Claims `period` in one tap and then shows a check mark. A period that has ended is logged on
  * its last day. A certificate opens its sheet, because the user sets its value.
  */
-export function ClaimButton({ period, onClaimed }: ClaimButtonProps): ReactElement {
+export function ClaimButton({ period: listedPeriod, onClaimed }: ClaimButtonProps): ReactElement {
+  const period = useLivePeriod(listedPeriod);
   const claimPerk = useClaim();
   const today = useToday();
   const { card, perk } = period;

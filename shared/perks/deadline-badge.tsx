@@ -1,8 +1,7 @@
 import { type ReactElement } from "react";
 
 import { useToday } from "@/core/store/hooks";
-import { URGENT_DAY_COUNT } from "@/domain/dates";
-import { countDaysLeft, type LocalDate } from "@/domain/dates";
+import { countDaysLeft, URGENT_DAY_COUNT, type LocalDate } from "@/domain/dates";
 import { formatDaysLeft } from "@/domain/text";
 import { Badge } from "@/shared/components/badge";
 

@@ -1,5 +1,5 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useState } from "react";
+import { startTransition, useCallback, useState } from "react";
 
 import { type PerkPeriod } from "@/domain/perk-periods";
 
@@ -21,7 +21,9 @@ export function useVisiblePeriods(periods: readonly PerkPeriod[]): VisiblePeriod
   const [retainedKeys, setRetainedKeys] = useState(NO_KEYS);
   useFocusEffect(useCallback(() => () => setRetainedKeys(NO_KEYS), []));
   const retainPeriod = useCallback(
-    (period: PerkPeriod) => setRetainedKeys((keys) => new Set(keys).add(getPeriodKey(period))),
+    (period: PerkPeriod) =>
+      // In the transition that delivers the claim to the list.
+      startTransition(() => setRetainedKeys((keys) => new Set(keys).add(getPeriodKey(period)))),
     [],
   );
   return {

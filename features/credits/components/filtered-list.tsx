@@ -30,7 +30,7 @@ export function FilteredList({
   onViewChange,
   onClearFilters,
 }: FilteredListProps): ReactElement {
-  const wallet = useWallet();
+  const wallet = useWallet("deferred");
   const perks = useMemo(() => listMatchingPerks(wallet, filters), [wallet, filters]);
   const List = LISTS[view];
   return (

@@ -19,7 +19,7 @@ import { usePeriodSections } from "../hooks/use-period-sections";
 const MONTH_COUNT = 12;
 
 export function MissedList({ perks, noResults, onViewChange }: CreditListProps): ReactElement {
-  const wallet = useWallet();
+  const wallet = useWallet("deferred");
   const today = useToday();
   // Used periods are listed too, so that a row keeps its position once it is logged.
   const periods = useMemo(

@@ -60,7 +60,7 @@ function AllClaimed({ periods, onShowClaims }: AllClaimedProps): ReactElement {
 }
 
 export function OpenList({ perks, noResults, onViewChange }: CreditListProps): ReactElement {
-  const wallet = useWallet();
+  const wallet = useWallet("deferred");
   const today = useToday();
   const periods = useMemo(
     () => [...listCurrentPeriods(wallet, today), ...listMultiYearPeriods(wallet, today)],

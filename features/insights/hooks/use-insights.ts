@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 
 import { useToday, useWallet } from "@/core/store/hooks";
 import { compareDates } from "@/domain/dates";
@@ -42,8 +42,7 @@ function groupVerdicts(summaries: readonly CardSummary[]): VerdictSection[] {
 }
 
 export function useInsights(): InsightsModel {
-  // Deferred, so that a claim on Card Detail or the Recap is drawn before this screen recalculates.
-  const wallet = useDeferredValue(useWallet());
+  const wallet = useWallet();
   const today = useToday();
   const [personId, setPersonId] = useState<string | null>(null);
   const selectedPerson = wallet.persons.find(({ id }) => id === personId);

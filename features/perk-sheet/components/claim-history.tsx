@@ -16,7 +16,7 @@ const PAGE_SIZE = 20;
 
 export function ClaimHistory({ card, perk }: CardPerk): ReactElement {
   const { isEditable } = card;
-  const wallet = useWallet();
+  const wallet = useWallet("deferred");
   const claims = useMemo(() => listPerkHistory(wallet, perk.key), [wallet, perk.key]);
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const visibleClaims = claims.slice(0, rowCount);

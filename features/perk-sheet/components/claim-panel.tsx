@@ -12,6 +12,7 @@ import { Column, Row, Surface } from "@/shared/components/stack";
 import { Text } from "@/shared/components/text";
 import { positiveMoneyTextSchema } from "@/shared/forms/field-schemas";
 import { FormTextField } from "@/shared/forms/form-text-field";
+import { useLivePeriod } from "@/shared/perks/use-live-period";
 
 import { ClaimDateField } from "./claim-date-field";
 import { PeriodBalance } from "./period-balance";
@@ -97,11 +98,16 @@ function ClaimedSummary({ period, form }: ClaimPanelProps): ReactElement {
 }
 
 /** The balance of the period that contains the claim date, and the form that claims it. */
-export function ClaimPanel(props: ClaimPanelProps): ReactElement {
+export function ClaimPanel({ period: formPeriod, form }: ClaimPanelProps): ReactElement {
+  const period = useLivePeriod(formPeriod);
   return (
     <Surface gap={12} padding={14}>
-      <PeriodBalance period={props.period} />
-      {props.period.isOpen ? <ClaimFields {...props} /> : <ClaimedSummary {...props} />}
+      <PeriodBalance period={period} />
+      {period.isOpen ? (
+        <ClaimFields period={period} form={form} />
+      ) : (
+        <ClaimedSummary period={period} form={form} />
+      )}
     </Surface>
   );
 }

@@ -21,7 +21,7 @@ interface PerkReminderRowProps {
 
 export function PerkReminderRow({ perk, onEdit }: PerkReminderRowProps): ReactElement {
   const { clock } = useServices();
-  const wallet = useWallet();
+  const wallet = useWallet("deferred");
   const today = useToday();
   const requirePremium = useRequirePremium();
   const instant = { now: clock.getNow(), timeZone: clock.getTimeZone() };

@@ -12,7 +12,7 @@ import { useIsOriginRouteCurrent } from "../hooks/use-is-origin-route-current";
 export function PerkSheetHost(): ReactElement | null {
   const request = usePerkSheetStore((state) => state.request);
   const isOriginRouteCurrent = useIsOriginRouteCurrent(request);
-  const wallet = useWallet();
+  const wallet = useWallet("deferred");
   const cardPerk = request && findCardPerk(wallet, request);
   const isPerkDeleted = request !== null && !cardPerk;
 

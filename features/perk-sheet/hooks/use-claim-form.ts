@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useState } from "react";
+import { startTransition, useState } from "react";
 import { useForm, type Control } from "react-hook-form";
 import { Keyboard } from "react-native";
 import * as z from "zod";
@@ -39,7 +39,7 @@ function formatDefaultAmount(wallet: Wallet, period: PerkPeriod): string {
 }
 
 export function useClaimForm({ card, perk }: CardPerk, initialDate?: LocalDate): ClaimForm {
-  const wallet = useWallet();
+  const wallet = useWallet("deferred");
   const today = useToday();
   const claimPerk = useClaim();
   // Undefined means today, so that the date moves on at midnight.
@@ -69,7 +69,7 @@ export function useClaimForm({ card, perk }: CardPerk, initialDate?: LocalDate):
         claimedOn,
         onSuccess() {
           Keyboard.dismiss();
-          reset(undefined, { keepDirtyValues: false });
+          startTransition(() => reset(undefined, { keepDirtyValues: false }));
         },
         onFailure: ({ error }) => setError("amount", { message: error.message }),
       }),

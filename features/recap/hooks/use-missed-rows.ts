@@ -1,8 +1,7 @@
 import { useState } from "react";
 
 import { useWallet } from "@/core/store/hooks";
-import { findCardPerk } from "@/domain/held-cards";
-import { getPerkPeriod, type PerkPeriod } from "@/domain/perk-periods";
+import { findPerkPeriod, type PerkPeriod } from "@/domain/perk-periods";
 
 const INITIAL_ROW_COUNT = 3;
 const PAGE_ROW_COUNT = 20;
@@ -19,13 +18,12 @@ interface MissedRows {
  * logging a credit neither removes nor moves a row.
  */
 export function useMissedRows(missedPeriods: readonly PerkPeriod[]): MissedRows {
-  const wallet = useWallet();
+  const wallet = useWallet("deferred");
   const [initialPeriods] = useState(missedPeriods);
   const [rowLimit, setRowLimit] = useState(INITIAL_ROW_COUNT);
-  const rows = initialPeriods.slice(0, rowLimit).flatMap(({ perk, end }) => {
-    const current = findCardPerk(wallet, perk.key);
-    return (current && getPerkPeriod(current.card, current.perk, end)) ?? [];
-  });
+  const rows = initialPeriods
+    .slice(0, rowLimit)
+    .flatMap(({ perk, end }) => findPerkPeriod(wallet, perk.key, end) ?? []);
   return {
     rows,
     nextPageRowCount: initialPeriods.slice(rowLimit, rowLimit + PAGE_ROW_COUNT).length,

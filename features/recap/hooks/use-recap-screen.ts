@@ -6,7 +6,7 @@ import { calculateRecap, type Recap } from "@/domain/recap";
 
 /** Returns the current recap and marks it as seen, however it was opened. */
 export function useRecapScreen(): Recap {
-  const wallet = useWallet();
+  const wallet = useWallet("deferred");
   const today = useToday();
   const dispatch = useDispatch();
   // A passive effect could run after `useRecapAutoOpen` has postponed the recap, and undo that.

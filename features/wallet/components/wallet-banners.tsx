@@ -10,7 +10,7 @@ import { useRequirePremium } from "@/shared/premium/premium-gate";
 import { RemindersOffBanner } from "@/shared/reminders/reminders-off-banner";
 
 export function WalletBanners(): ReactElement | null {
-  const wallet = useWallet();
+  const wallet = useWallet("deferred");
   const requirePremium = useRequirePremium();
   const readOnlyCount = getReadOnlyCardIds(wallet).size;
   if (wallet.settings.notificationsGranted && readOnlyCount === 0) {

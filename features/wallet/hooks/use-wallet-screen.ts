@@ -6,7 +6,7 @@ import { listCurrentPeriods } from "@/domain/credit-lists";
 import { type Cents } from "@/domain/money";
 import { type PerkPeriod } from "@/domain/perk-periods";
 import { type Person } from "@/domain/schemas/wallet";
-import { summarizeWallet, type CardSummary, type Totals } from "@/domain/wallet-summary";
+import { summarizeWallet, type CardSummary } from "@/domain/wallet-summary";
 import { type ListSection } from "@/shared/layout/grouped-list";
 
 interface CardSection extends ListSection<CardSummary> {
@@ -15,7 +15,6 @@ interface CardSection extends ListSection<CardSummary> {
 }
 
 interface WalletScreenModel {
-  readonly totals: Totals;
   readonly currentPeriods: readonly PerkPeriod[];
   readonly sections: readonly CardSection[];
 }
@@ -34,14 +33,13 @@ function groupCards(persons: readonly Person[], cards: readonly CardSummary[]): 
 }
 
 export function useWalletScreen(): WalletScreenModel {
-  const wallet = useWallet();
+  const wallet = useWallet("deferred");
   const today = useToday();
-  return useMemo(() => {
-    const { totals, cards } = summarizeWallet(wallet, today);
-    return {
-      totals,
+  return useMemo(
+    () => ({
       currentPeriods: listCurrentPeriods(wallet, today),
-      sections: groupCards(wallet.persons, cards),
-    };
-  }, [wallet, today]);
+      sections: groupCards(wallet.persons, summarizeWallet(wallet, today).cards),
+    }),
+    [wallet, today],
+  );
 }

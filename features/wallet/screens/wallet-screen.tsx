@@ -19,7 +19,7 @@ function renderCardRow(summary: CardSummary): ReactElement {
 }
 
 export function WalletScreen(): ReactElement {
-  const { totals, currentPeriods, sections } = useWalletScreen();
+  const { currentPeriods, sections } = useWalletScreen();
   const [headerHeight, setHeaderHeight] = useState(0);
   if (sections.length === 0) {
     return <EmptyWallet />;
@@ -29,11 +29,7 @@ export function WalletScreen(): ReactElement {
       <GroupedList
         header={
           <>
-            <WalletHeader
-              totals={totals}
-              currentPeriods={currentPeriods}
-              onHeightChange={setHeaderHeight}
-            />
+            <WalletHeader onHeightChange={setHeaderHeight} />
             <Column paddingHorizontal="$gutter">
               <WalletBanners />
               <ExpiringCredits periods={currentPeriods} />
