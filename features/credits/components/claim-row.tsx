@@ -2,8 +2,7 @@ import { type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { openPerkSheet } from "@/core/navigation/perk-sheet-store";
-import { useDispatch, useToday } from "@/core/store/hooks";
-import { undoClaim } from "@/domain/actions/claims";
+import { useToday } from "@/core/store/hooks";
 import { type PerkClaim } from "@/domain/claim-months";
 import { formatDate, formatShortDate } from "@/domain/dates";
 import { formatMoney } from "@/domain/money";
@@ -12,28 +11,14 @@ import { ListRow } from "@/shared/components/list";
 import { Row } from "@/shared/components/stack";
 import { Text } from "@/shared/components/text";
 import { Touchable } from "@/shared/components/touchable";
-import { reportResult } from "@/shared/feedback/toast-store";
-import { requestConfirmation } from "@/shared/overlays/confirmation";
 import { PerkIcon } from "@/shared/perks/perk-icon";
+import { useUndoClaim } from "@/shared/perks/use-undo-claim";
 
 function UndoButton({ card, perk, claim }: PerkClaim): ReactElement {
-  const dispatch = useDispatch();
   const date = formatShortDate(claim.claimedOn, useToday());
   const subject = `${formatMoney(claim.amount)} ${perk.terms.title}`;
   // Asks first: the row disappears, so a double tap would otherwise undo the next claim too.
-  const confirmUndo = (): void =>
-    requestConfirmation({
-      title: "Undo this claim?",
-      message: `${subject} from ${date} will no longer count for ${card.label}.`,
-      confirmLabel: "Undo claim",
-      cancelLabel: "Keep it",
-      isDestructive: true,
-      onConfirm: () =>
-        reportResult(
-          dispatch(undoClaim, { userCardId: card.id, claimId: claim.id }),
-          `Undid ${subject}`,
-        ),
-    });
+  const { confirmUndo } = useUndoClaim({ card, perk, claim });
   return (
     <Touchable
       aria-label={`Undo ${subject}, ${card.label}, ${date}`}

@@ -44,7 +44,7 @@ export function ClaimHistory({ card, perk }: CardPerk): ReactElement {
       <ListGroup>
         {visibleClaims.map((claim) =>
           isEditable && !claim.undone ? (
-            <UndoableHistoryRow key={claim.id} claim={claim} />
+            <UndoableHistoryRow key={claim.id} card={card} perk={perk} claim={claim} />
           ) : (
             <HistoryRow key={claim.id} claim={claim} />
           ),

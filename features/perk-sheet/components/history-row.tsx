@@ -1,9 +1,9 @@
-import { memo, type ReactElement } from "react";
+import { type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 
-import { useDispatch, useToday } from "@/core/store/hooks";
-import { undoClaim } from "@/domain/actions/claims";
+import { useToday } from "@/core/store/hooks";
+import { type PerkClaim } from "@/domain/claim-months";
 import { formatShortDate } from "@/domain/dates";
 import { formatMoney } from "@/domain/money";
 import { type Claim } from "@/domain/schemas/wallet";
@@ -11,8 +11,7 @@ import { Badge } from "@/shared/components/badge";
 import { Column, Row } from "@/shared/components/stack";
 import { Text } from "@/shared/components/text";
 import { Touchable } from "@/shared/components/touchable";
-import { reportResult } from "@/shared/feedback/toast-store";
-import { requestConfirmation } from "@/shared/overlays/confirmation";
+import { useUndoClaim } from "@/shared/perks/use-undo-claim";
 
 interface HistoryRowProps {
   readonly claim: Claim;
@@ -50,29 +49,11 @@ export function HistoryRow({ claim }: HistoryRowProps): ReactElement {
 }
 
 /** A swipe reveals Undo. A tap, which is easier to make by accident, asks first. */
-export const UndoableHistoryRow = memo(function UndoableHistoryRow({
-  claim,
-}: HistoryRowProps): ReactElement {
-  const dispatch = useDispatch();
+export function UndoableHistoryRow({ card, perk, claim }: PerkClaim): ReactElement {
+  const { applyUndo, confirmUndo } = useUndoClaim({ card, perk, claim });
   const today = useToday();
   const dateText = formatShortDate(claim.claimedOn, today);
   const claimText = `${formatMoney(claim.amount)} claimed ${dateText}`;
-
-  function applyUndo(): void {
-    const result = dispatch(undoClaim, { userCardId: claim.userCardId, claimId: claim.id });
-    reportResult(result, `${formatMoney(claim.amount)} claim undone`);
-  }
-
-  function confirmUndo(): void {
-    requestConfirmation({
-      title: "Undo this claim?",
-      message: `The ${claimText} will no longer count.`,
-      confirmLabel: "Undo claim",
-      cancelLabel: "Keep it",
-      isDestructive: true,
-      onConfirm: applyUndo,
-    });
-  }
 
   const renderUndoAction = (): ReactElement => (
     <Touchable aria-hidden tabIndex={-1} style={styles.undoAction} onPress={applyUndo}>
@@ -101,6 +82,6 @@ export const UndoableHistoryRow = memo(function UndoableHistoryRow({
       </Column>
     </Swipeable>
   );
-});
+}
 
 const styles = StyleSheet.create({ undoAction: { flexDirection: "row" } });
