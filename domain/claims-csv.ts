@@ -3,6 +3,7 @@ import { unparse } from "papaparse";
 import { indexBy } from "./collections";
 import { compareDates } from "./dates";
 import { listHeldCards } from "./held-cards";
+import { convertToDollars } from "./money";
 import { type PerkCategory } from "./schemas/catalog";
 import { type Wallet } from "./wallet";
 
@@ -39,7 +40,7 @@ export function serializeClaimsCsv(
       claim.claimedOn,
       ...[card.owner.name, card.name, terms.title].map(escapeNumericText),
       categoryLabels[terms.category],
-      (claim.amount / 100).toFixed(2),
+      convertToDollars(claim.amount).toFixed(2),
       claim.undone ? "Yes" : "No",
     ]);
   return BYTE_ORDER_MARK + unparse([COLUMNS, ...rows], { escapeFormulae: FORMULA_PATTERN });

@@ -74,9 +74,14 @@ export function formatMonthDay(date: LocalDate): string {
   return formatDate(date, "MMM d");
 }
 
+/** Formats `date` as "Sep 30, 2027". */
+export function formatFullDate(date: LocalDate): string {
+  return formatDate(date, "MMM d, yyyy");
+}
+
 /** Formats `date` as "Sep 30", adding the year when it is not the year of `today`. */
 export function formatShortDate(date: LocalDate, today: LocalDate): string {
-  return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? "MMM d" : "MMM d, yyyy");
+  return date.slice(0, 4) === today.slice(0, 4) ? formatMonthDay(date) : formatFullDate(date);
 }
 
 export function formatMonthName(date: LocalDate): string {

@@ -2,6 +2,8 @@ import { FREE_CARD_COUNT, FREE_REMINDER_DAYS } from "./limits";
 import { type PerkState } from "./schemas/wallet";
 import { getPrimaryPerson, type Wallet } from "./wallet";
 
+export const FREE_PLAN_MESSAGE = `The free plan covers your own ${FREE_CARD_COUNT} oldest cards.`;
+
 export function isPremium(wallet: Wallet): boolean {
   return wallet.settings.entitlement === "premium";
 }

@@ -1,7 +1,8 @@
 import type * as z from "zod";
 
+import { FREE_PLAN_MESSAGE } from "../free-tier";
 import { findHeldCard, type CardPerk, type HeldCard } from "../held-cards";
-import { FREE_CARD_COUNT, LIMITS } from "../limits";
+import { LIMITS } from "../limits";
 import { AMOUNT_LIMIT_MESSAGE, formatCount, type Cents } from "../money";
 import { createFailure, createSuccess, type Failure, type Result } from "../result";
 import { type Person } from "../schemas/wallet";
@@ -32,10 +33,7 @@ export function requireEditableCard(wallet: Wallet, userCardId: string): Result<
     return createFailure("card-closed", "This card is closed. Reopen it to make changes.");
   }
   if (card.ok && card.value.isReadOnly) {
-    return createFailure(
-      "card-read-only",
-      `This card is read-only. The free plan covers your own ${FREE_CARD_COUNT} oldest cards.`,
-    );
+    return createFailure("card-read-only", `This card is read-only. ${FREE_PLAN_MESSAGE}`);
   }
   return card;
 }

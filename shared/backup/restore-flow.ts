@@ -2,7 +2,7 @@ import { CATALOG } from "@/catalog/catalog";
 import { type BackupFiles } from "@/core/services/backup-files";
 import { ValueTooLargeError } from "@/core/storage/json-values";
 import { checkBackupSize, describeWalletContents, parseBackup } from "@/domain/backup";
-import { formatDate } from "@/domain/dates";
+import { formatFullDate } from "@/domain/dates";
 import { createFailure, type Result } from "@/domain/result";
 import { type Wallet } from "@/domain/wallet";
 import { requestConfirmation } from "@/shared/overlays/confirmation";
@@ -58,7 +58,7 @@ function finishRestore(backup: Wallet, options: RestoreOptions): void {
 function confirmRestore(backup: Wallet, options: RestoreOptions): void {
   const { notes, isDestructive } = options.describeEffects(backup);
   const { lastBackupOn } = backup.settings;
-  const origin = lastBackupOn ? ` from ${formatDate(lastBackupOn, "MMM d, yyyy")}` : "";
+  const origin = lastBackupOn ? ` from ${formatFullDate(lastBackupOn)}` : "";
   const contents = `In the backup${origin}:\n${describeWalletContents(backup)}`;
   requestConfirmation({
     title: "Restore this backup?",

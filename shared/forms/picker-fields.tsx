@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 
 import { type DatePickerProps } from "@/core/services/date-picker";
 import { useServices } from "@/core/services/services";
-import { formatDate, type LocalDate } from "@/domain/dates";
+import { formatFullDate, type LocalDate } from "@/domain/dates";
 import { Icon, type IconName } from "@/shared/components/icon";
 import { type OptionListProps } from "@/shared/components/option-list";
 import { Text } from "@/shared/components/text";
@@ -86,7 +86,7 @@ export function DateField({
       <PickerButton
         {...field}
         icon="calendar-blank-outline"
-        valueLabel={formatDate(value, "MMM d, yyyy")}
+        valueLabel={formatFullDate(value)}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

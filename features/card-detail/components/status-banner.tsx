@@ -2,8 +2,8 @@ import { type ReactElement } from "react";
 
 import { useToday } from "@/core/store/hooks";
 import { formatShortDate } from "@/domain/dates";
+import { FREE_PLAN_MESSAGE } from "@/domain/free-tier";
 import { type HeldCard } from "@/domain/held-cards";
-import { FREE_CARD_COUNT } from "@/domain/limits";
 import { Banner } from "@/shared/components/banner";
 import { TextButton } from "@/shared/components/button";
 import { Icon } from "@/shared/components/icon";
@@ -35,7 +35,7 @@ export function StatusBanner({ card }: { readonly card: HeldCard }): ReactElemen
       tone="primary"
       icon="lock-outline"
       title="This card is read-only"
-      description={`The free plan covers your own ${FREE_CARD_COUNT} oldest cards. Get Premium to claim and edit here.`}
+      description={`${FREE_PLAN_MESSAGE} Get Premium to claim and edit here.`}
       onPress={() => requirePremium({ feature: "read-only" })}
     />
   );

@@ -6,6 +6,7 @@ import { sumBy } from "@/domain/collections";
 import { formatShortDate, type LocalDate } from "@/domain/dates";
 import { type HeldCard } from "@/domain/held-cards";
 import { formatMoney } from "@/domain/money";
+import { findBonus } from "@/domain/signup-bonuses";
 import { formatList, formatQuantity } from "@/domain/text";
 import { type Wallet } from "@/domain/wallet";
 import { summarizeCard } from "@/domain/wallet-summary";
@@ -33,7 +34,7 @@ function describeClosure(card: HeldCard, today: LocalDate): string {
 function describeDeletion(wallet: Wallet, card: HeldCard): string {
   const claimCount = sumBy(card.perks, (perk) => perk.activeClaims.length);
   const customPerkCount = card.customPerks?.length ?? 0;
-  const hasBonus = wallet.signupBonuses.some(({ userCardId }) => userCardId === card.id);
+  const hasBonus = findBonus(wallet, card.id) !== undefined;
   const losses = [
     "the card",
     claimCount > 0 && `its ${formatQuantity(claimCount, "claim")}`,

@@ -1,4 +1,4 @@
-import { formatDate, formatShortDate, type LocalDate } from "@/domain/dates";
+import { formatMonthDay, formatShortDate, type LocalDate } from "@/domain/dates";
 import { formatMoney } from "@/domain/money";
 import {
   getDefaultClaimAmount,
@@ -40,7 +40,7 @@ function describeReset(period: PerkPeriod, today: LocalDate): string | undefined
   if (isMultiYear(period.perk)) {
     return period.claimed > 0 ? `resets ${formatShortDate(resetDate, today)}` : undefined;
   }
-  return `resets ${formatDate(resetDate, "MMM d")}`;
+  return `resets ${formatMonthDay(resetDate)}`;
 }
 
 /** Formats "Monthly, resets Oct 1", or "$4 left of $10 monthly, resets Oct 1" once partly used. */

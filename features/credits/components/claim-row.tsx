@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { openPerkSheet } from "@/core/navigation/perk-sheet-store";
 import { useToday } from "@/core/store/hooks";
 import { type PerkClaim } from "@/domain/claim-months";
-import { formatDate, formatShortDate } from "@/domain/dates";
+import { formatMonthDay, formatShortDate } from "@/domain/dates";
 import { formatMoney } from "@/domain/money";
 import { Icon } from "@/shared/components/icon";
 import { ListRow } from "@/shared/components/list";
@@ -36,7 +36,7 @@ export function ClaimRow({ item }: { readonly item: PerkClaim }): ReactElement {
     <ListRow
       leading={<PerkIcon terms={perk.terms} />}
       title={perk.terms.title}
-      subtitle={`${formatDate(claim.claimedOn, "MMM d")} · ${card.label}${claim.isAutomatic ? " · automatic" : ""}`}
+      subtitle={`${formatMonthDay(claim.claimedOn)} · ${card.label}${claim.isAutomatic ? " · automatic" : ""}`}
       trailing={
         <Row marginRight={-10}>
           <Text variant="money">{formatMoney(claim.amount)}</Text>

@@ -1,6 +1,7 @@
 import { CATALOG } from "@/catalog/catalog";
 import { type PaywallReason } from "@/core/navigation/routes";
 import { type LocalDate } from "@/domain/dates";
+import { FREE_PLAN_MESSAGE } from "@/domain/free-tier";
 import { getProductName } from "@/domain/held-cards";
 import { FREE_CARD_COUNT, FREE_REMINDER_DAYS } from "@/domain/limits";
 import { formatMoney } from "@/domain/money";
@@ -29,7 +30,7 @@ export function describeReason(reason: PaywallReason, today: LocalDate): string 
     case "household":
       return "The free plan is for one person. Premium tracks your whole household.";
     case "read-only":
-      return `The free plan covers your own ${FREE_CARD_COUNT} oldest cards. Premium unlocks the rest, history included.`;
+      return `${FREE_PLAN_MESSAGE} Premium unlocks the rest, history included.`;
     case "upgrade":
       return `The free plan covers one person and ${FREE_CARD_COUNT} cards. Premium adds all of this.`;
   }

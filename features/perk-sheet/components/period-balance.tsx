@@ -1,7 +1,7 @@
 import { type ReactElement } from "react";
 
 import { useToday } from "@/core/store/hooks";
-import { formatDate, formatShortDate, type LocalDate } from "@/domain/dates";
+import { formatFullDate, formatMonthDay, formatShortDate, type LocalDate } from "@/domain/dates";
 import { formatMoney } from "@/domain/money";
 import { getResetDate, isMultiYear, type PerkPeriod } from "@/domain/perk-periods";
 import { Badge } from "@/shared/components/badge";
@@ -31,8 +31,8 @@ function PeriodBadge({ period }: PeriodProps): ReactElement | null {
 
 function formatPeriodDates({ start, end }: PerkPeriod, today: LocalDate): string {
   return start.slice(0, 4) === end.slice(0, 4)
-    ? `${formatDate(start, "MMM d")} – ${formatShortDate(end, today)}`
-    : `${formatDate(start, "MMM d, yyyy")} – ${formatDate(end, "MMM d, yyyy")}`;
+    ? `${formatMonthDay(start)} – ${formatShortDate(end, today)}`
+    : `${formatFullDate(start)} – ${formatFullDate(end)}`;
 }
 
 function PeriodDates({ period }: PeriodProps): ReactElement {

@@ -5,8 +5,8 @@ import { closePerkSheet } from "@/core/navigation/perk-sheet-store";
 import { useDispatch, useToday } from "@/core/store/hooks";
 import { setTrackingMode } from "@/domain/actions/perks";
 import { formatShortDate, type LocalDate } from "@/domain/dates";
+import { FREE_PLAN_MESSAGE } from "@/domain/free-tier";
 import { type HeldPerk } from "@/domain/held-cards";
-import { FREE_CARD_COUNT } from "@/domain/limits";
 import { formatMoney } from "@/domain/money";
 import { type PerkPeriod } from "@/domain/perk-periods";
 import { type CatalogPerk } from "@/domain/schemas/catalog";
@@ -79,7 +79,7 @@ export function ReadOnlyNotice({ period }: { readonly period?: PerkPeriod }): Re
       <Notice
         icon="lock-outline"
         title="This card is read-only"
-        description={`The free plan covers your own ${FREE_CARD_COUNT} oldest cards. Premium covers them all.`}
+        description={`${FREE_PLAN_MESSAGE} Premium covers them all.`}
       >
         <Button label="See Premium" onPress={() => requirePremium({ feature: "read-only" })} />
       </Notice>

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement } from "react";
 
-import { addDays, formatDate, formatMonthName } from "@/domain/dates";
+import { addDays, formatFullDate, formatMonthName } from "@/domain/dates";
 import { getRegularFee } from "@/domain/fee-entry";
 import { formatMoney } from "@/domain/money";
 import { type CardSummary } from "@/domain/wallet-summary";
@@ -25,7 +25,7 @@ function describeProgress(summary: CardSummary): string {
 
 function describeStatus({ card, feeYear }: CardSummary): string | undefined {
   if (card.closedOn) {
-    return `closed ${formatDate(card.closedOn, "MMM d, yyyy")}`;
+    return `closed ${formatFullDate(card.closedOn)}`;
   }
   if (card.isReadOnly) {
     return "read-only";

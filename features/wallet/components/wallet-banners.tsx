@@ -1,8 +1,7 @@
 import { type ReactElement } from "react";
 
 import { useWallet } from "@/core/store/hooks";
-import { getReadOnlyCardIds } from "@/domain/free-tier";
-import { FREE_CARD_COUNT } from "@/domain/limits";
+import { FREE_PLAN_MESSAGE, getReadOnlyCardIds } from "@/domain/free-tier";
 import { formatQuantity } from "@/domain/text";
 import { Banner } from "@/shared/components/banner";
 import { Column } from "@/shared/components/stack";
@@ -24,7 +23,7 @@ export function WalletBanners(): ReactElement | null {
           tone="primary"
           icon="lock-outline"
           title={`${formatQuantity(readOnlyCount, "card")} ${readOnlyCount === 1 ? "is" : "are"} read-only`}
-          description={`The free plan covers your own ${FREE_CARD_COUNT} oldest cards. Premium unlocks the rest.`}
+          description={`${FREE_PLAN_MESSAGE} Premium unlocks the rest.`}
           onPress={() => requirePremium({ feature: "read-only" })}
         />
       )}
