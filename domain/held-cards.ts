@@ -131,32 +131,38 @@ const joinCard = memoizeLatest((card: UserCard, sources: CardSources): HeldCard 
   };
 }, areSourcesEqual);
 
+const indexProducts = memoizeByIdentity((products: readonly CatalogCard[]) =>
+  indexBy(products, ({ id }) => id),
+);
+
 /** Names each card, adding the last digits or an ordinal where one owner's cards read alike. */
-function assignCardNames(
-  cards: readonly UserCard[],
-  productsById: ReadonlyMap<string, CatalogCard>,
-): Map<string, string> {
-  const getBaseName = (card: UserCard): string =>
-    card.nickname || getProductName(getRequired(productsById, card.catalogCardId));
-  const namesById = new Map<string, string>();
-  for (const group of groupBy(cards, (card) => `${card.ownerId}\\${getBaseName(card)}`).values()) {
-    const cardsByDigits = groupBy(group, (card) => card.lastDigits);
-    for (const card of group) {
-      const digits = group.length > 1 && card.lastDigits ? ` ··${card.lastDigits}` : "";
-      const duplicates = cardsByDigits.get(card.lastDigits) ?? [];
-      const ordinal = duplicates.length > 1 ? ` (${duplicates.indexOf(card) + 1})` : "";
-      namesById.set(card.id, `${getBaseName(card)}${digits}${ordinal}`);
+const assignCardNames = memoizeLatest(
+  (cards: readonly UserCard[], productsById: ReadonlyMap<string, CatalogCard>) => {
+    const getBaseName = (card: UserCard): string =>
+      card.nickname || getProductName(getRequired(productsById, card.catalogCardId));
+    const namesById = new Map<string, string>();
+    for (const group of groupBy(
+      cards,
+      (card) => `${card.ownerId}\\${getBaseName(card)}`,
+    ).values()) {
+      const cardsByDigits = groupBy(group, (card) => card.lastDigits);
+      for (const card of group) {
+        const digits = group.length > 1 && card.lastDigits ? ` ··${card.lastDigits}` : "";
+        const duplicates = cardsByDigits.get(card.lastDigits) ?? [];
+        const ordinal = duplicates.length > 1 ? ` (${duplicates.indexOf(card) + 1})` : "";
+        namesById.set(card.id, `${getBaseName(card)}${digits}${ordinal}`);
+      }
     }
-  }
-  return namesById;
-}
+    return namesById;
+  },
+);
 
 /**
  * Lists every card, closed ones too, in the order they were added. A card that an action did not
  * affect keeps its identity, so its cached results and memoized rows stay valid.
  */
 export const listHeldCards = memoizeByIdentity((wallet: Wallet): readonly HeldCard[] => {
-  const productsById = indexBy(wallet.cardSnapshots, ({ id }) => id);
+  const productsById = indexProducts(wallet.cardSnapshots);
   const personsById = indexBy(wallet.persons, ({ id }) => id);
   const namesById = assignCardNames(wallet.userCards, productsById);
   const readOnlyIds = getReadOnlyCardIds(wallet);

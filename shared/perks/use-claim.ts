@@ -107,8 +107,9 @@ export function useClaim(): (request: ClaimRequest) => void {
     const { wallet, dispatch } = store.getState();
     const input = { ...perk.key, claimId: services.createId(), amount, claimedOn };
     // A dry run, so that an invalid claim is refused before the enrollment question.
-    const dryRun = recordClaim(wallet, input, createActionContext(services));
-    if (!dryRun.ok) {
+    const dryRun =
+      needsEnrollment(perk) && recordClaim(wallet, input, createActionContext(services));
+    if (dryRun && !dryRun.ok) {
       onFailure(dryRun);
       return;
     }
