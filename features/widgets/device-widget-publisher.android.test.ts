@@ -117,7 +117,7 @@ describe("an update with the app closed", () => {
   it.each([
     [110, 1],
     [170, 3],
-    [420, 8],
+    [456, 8],
   ])("fills a height of %i dp with %i rows", async (height, rowCount) => {
     const perks = Array.from({ length: 12 }, (_perk, index) => createPerk({ id: `perk-${index}` }));
     await publishWallet(createTestWallet({ perks }));
@@ -131,9 +131,22 @@ describe("an update with the app closed", () => {
     expect(listDrawnTexts()).toEqual([
       "USE BY APR 30",
       "$10",
-      "$10 Dining credit",
+      "Dining credit",
       "Test Card",
-      "10 days left",
+      "$10 · 10 days left",
     ]);
+  });
+
+  it("shows a second credit in a tall summary", async () => {
+    const perks = [createPerk(), createPerk({ id: "rides", title: "Ride credit", amount: 500 })];
+    await publishWallet(createTestWallet({ perks }));
+    await runBackgroundUpdate({ width: 130, height: 220 });
+    expect(listDrawnTexts()).toContain("Ride credit");
+  });
+
+  it("keeps the date of the next credit in the smallest widget", async () => {
+    await publishWallet(addClaims(createTestWallet(), { amount: 1000, claimedOn: TODAY }));
+    await runBackgroundUpdate({ width: 110, height: 110 });
+    expect(listDrawnTexts()).toEqual(["All claimed", "More May 1"]);
   });
 });

@@ -86,21 +86,14 @@ describe("the timeline", () => {
 });
 
 describe("the compiled widget function", () => {
-  const listTexts = [
-    "EXPIRING NEXT",
-    "$10",
-    "by Apr 30",
-    "Dining credit",
-    "Test Card",
-    "$10",
-    "10d",
-  ];
+  const rowTexts = ["Dining credit", "Test Card", "$10", "10d"];
+  const creditTexts = ["Dining credit", "Test Card", "$10 · 10 days left"];
   const expectedTexts = {
-    systemSmall: ["USE BY APR 30", "$10", "$10 Dining credit", "Test Card", "10 days left"],
-    systemMedium: listTexts,
-    systemLarge: listTexts,
+    systemSmall: ["USE BY APR 30", "$10", ...creditTexts],
+    systemMedium: ["EXPIRING NEXT", "$10", "by Apr 30", ...rowTexts],
+    systemLarge: ["USE BY APR 30", "$10", ...rowTexts],
     accessoryCircular: ["$10", "to use"],
-    accessoryRectangular: ["$10 Dining credit", "Test Card", "10 days left"],
+    accessoryRectangular: creditTexts,
     accessoryInline: ["$10 to use by Apr 30"],
   };
 
@@ -126,7 +119,7 @@ describe("the compiled widget function", () => {
 
   it.each([
     ["systemMedium", 3],
-    ["systemLarge", 7],
+    ["systemLarge", 6],
   ])("fills %s with %i rows", async (widgetFamily, rowCount) => {
     const perks = Array.from({ length: 12 }, (_perk, index) => createPerk({ id: `perk-${index}` }));
     const [{ props }] = await publishTimeline(createTestWallet({ perks }));
@@ -147,6 +140,21 @@ describe("the compiled widget function", () => {
       $type: "foregroundStyle",
       style: { type: "color", color: expectedColor },
     });
+  });
+
+  it("reduces the font size of a five-digit total to fit the circular widget", async () => {
+    const wallet = createTestWallet({ perks: [createPerk({ amount: 1_999_900 })] });
+    const [{ props }] = await publishTimeline(wallet);
+    expect(props.layouts.accessoryCircular.children[0]).toMatchObject({
+      text: "$19,999",
+      size: 12,
+    });
+  });
+
+  it("abbreviates the days left beside a five-digit amount", async () => {
+    const wallet = createTestWallet({ perks: [createPerk({ amount: 1_999_999 })] });
+    const [{ props }] = await publishTimeline(wallet);
+    expect(renderTexts(props, { widgetFamily: "systemSmall" })).toContain("$19,999.99 · 10d");
   });
 
   it("draws its own background on iOS 16", async () => {

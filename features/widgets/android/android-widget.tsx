@@ -5,38 +5,29 @@ import {
   TextWidget,
   type ColorProp,
   type FlexWidgetStyle,
-  type WidgetInfo,
   type WidgetRepresentation,
 } from "react-native-android-widget";
 import * as z from "zod";
 
-import { FONT_FAMILIES, GUTTER, RADII } from "@/config/design-tokens";
+import { FONT_FAMILIES, RADII } from "@/config/design-tokens";
 import { WIDGET_URL } from "@/core/services/widget-publisher";
 import { type WidgetContent } from "@/domain/widget-content";
 
-import { createHomeScreenLayout } from "../layout/home-screen-layout";
+import { createAndroidLayout, getAndroidMargin } from "./android-layout";
+import { createIconSvg } from "./icon-svg";
 import {
   type BoxNode,
   type ColumnNode,
   type IconNode,
   type RowNode,
+  type Size,
   type TextNode,
   type WidgetNode,
 } from "../layout/widget-nodes";
 import { WIDGET_PALETTES, type WidgetPalette } from "../layout/widget-palettes";
 import { formatSpokenSummary } from "../layout/widget-text";
 
-/** The `minWidth` and `minHeight` in app.json. A launcher can report 0 before its first layout. */
-const MIN_WIDGET_SIZE = 110;
-
 const FONT_WEIGHTS = { regular: "400", semibold: "600", mono: "500" } as const;
-
-/** Outlines on a 24-unit grid. */
-const ICON_PATHS: Record<IconNode["name"], string> = {
-  "checkmark.circle": "M12 2a10 10 0 1 0 0 20a10 10 0 1 0 0-20M7.5 12.5l3 3l6-6.5",
-  creditcard: "M4 5h16q2 0 2 2v10q0 2-2 2H4q-2 0-2-2V7q0-2 2-2M2 10h20M6 15h3",
-  "arrow.clockwise": "M20 13a8 8 0 1 1-8-8h3M12.5 2l3 3l-3 3",
-};
 
 const colorSchema = z.custom<ColorProp>((value) => /^(#|rgba\()/.test(String(value)));
 
@@ -97,10 +88,7 @@ function renderText({ text, size, font, color }: TextNode, palette: WidgetPalett
 }
 
 function renderIcon({ name, size, color }: IconNode, palette: WidgetPalette): ReactElement {
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 24 24">
-    <path d="${ICON_PATHS[name]}" fill="none" stroke="${palette[color]}" stroke-width="2"
-      stroke-linecap="round" stroke-linejoin="round"/>
-  </svg>`;
+  const svg = createIconSvg(name, palette[color]);
   return <SvgWidget svg={svg} style={{ width: size, height: size }} />;
 }
 
@@ -122,14 +110,8 @@ function renderNode(node: WidgetNode, palette: WidgetPalette): ReactElement {
 }
 
 /** Returns the light and dark trees for a widget of the given size. The launcher picks one. */
-export function renderAndroidWidget(
-  content: WidgetContent,
-  { width, height }: Pick<WidgetInfo, "width" | "height">,
-): WidgetRepresentation {
-  const layout = createHomeScreenLayout(content, {
-    width: Math.max(width, MIN_WIDGET_SIZE) - 2 * GUTTER,
-    height: Math.max(height, MIN_WIDGET_SIZE) - 2 * GUTTER,
-  });
+export function renderAndroidWidget(content: WidgetContent, size: Size): WidgetRepresentation {
+  const layout = createAndroidLayout(content, size);
   const renderRoot = (palette: WidgetPalette): ReactElement => (
     <FlexWidget
       accessibilityLabel={formatSpokenSummary(content)}
@@ -140,7 +122,7 @@ export function renderAndroidWidget(
         ...getFillStyle(palette.background, palette),
         width: "match_parent",
         height: "match_parent",
-        padding: GUTTER,
+        padding: getAndroidMargin(size),
         borderRadius: RADII.sheet,
       }}
     >

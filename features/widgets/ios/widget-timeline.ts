@@ -1,4 +1,4 @@
-import { type WidgetTimelineEntry } from "expo-widgets";
+import { type WidgetFamily, type WidgetTimelineEntry } from "expo-widgets";
 
 import { WIDGET_URL } from "@/core/services/widget-publisher";
 import { addDays, getZonedInstant } from "@/domain/dates";
@@ -12,20 +12,31 @@ import {
   createInlineLayout,
   createRectangularLayout,
 } from "../layout/lock-screen-layouts";
+import { type WidgetLayout } from "../layout/widget-nodes";
 import { WIDGET_PALETTES } from "../layout/widget-palettes";
 import { formatSpokenSummary } from "../layout/widget-text";
 
-/** The props are stored in `UserDefaults`, which rejects null. The sizes are a 390-point phone's. */
+export type SupportedFamily = Exclude<WidgetFamily, "systemExtraLarge">;
+
+/**
+ * A timeline serves every phone. The widths are those of a 375 × 667 phone, so that text fits there.
+ * The heights are those of a 390 × 844 phone; the layouts allow for Android's taller lines.
+ */
+export function createIosLayouts(content: WidgetContent): Record<SupportedFamily, WidgetLayout> {
+  return {
+    systemSmall: createHomeScreenLayout(content, { width: 116, height: 126 }),
+    systemMedium: createHomeScreenLayout(content, { width: 289, height: 126 }),
+    systemLarge: createHomeScreenLayout(content, { width: 289, height: 322 }),
+    accessoryCircular: createCircularLayout(content),
+    accessoryRectangular: createRectangularLayout(content),
+    accessoryInline: createInlineLayout(content),
+  };
+}
+
+/** The props are stored in `UserDefaults`, which rejects null. */
 function createTimelineProps(content: WidgetContent): TimelineProps {
   return {
-    layouts: {
-      systemSmall: createHomeScreenLayout(content, { width: 126, height: 126 }),
-      systemMedium: createHomeScreenLayout(content, { width: 306, height: 126 }),
-      systemLarge: createHomeScreenLayout(content, { width: 306, height: 322 }),
-      accessoryCircular: createCircularLayout(content),
-      accessoryRectangular: createRectangularLayout(content),
-      accessoryInline: createInlineLayout(content),
-    },
+    layouts: createIosLayouts(content),
     palettes: WIDGET_PALETTES,
     spokenSummary: formatSpokenSummary(content),
     url: WIDGET_URL,

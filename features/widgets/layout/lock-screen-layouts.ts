@@ -1,13 +1,17 @@
-import { formatDaysLeft } from "@/domain/text";
 import { type WidgetContent } from "@/domain/widget-content";
 
+import { createBalanceText, shortenText, shrinkText } from "./text-nodes";
 import { createColumn, createText, type WidgetLayout, type WidgetNode } from "./widget-nodes";
 import {
-  formatBalance,
-  formatCreditHeadline,
+  formatCreditStatus,
+  formatShortCreditStatus,
   formatTotalLine,
   getEmptyMessage,
 } from "./widget-text";
+
+/** The widths for text on a 375 × 667 phone. */
+const CIRCULAR_WIDTH = 56;
+const RECTANGULAR_WIDTH = 153;
 
 function createLayout(alignment: WidgetLayout["alignment"], children: WidgetNode[]): WidgetLayout {
   return { ...createColumn(children, { alignment }), theme: "monochrome" };
@@ -18,7 +22,7 @@ export function createCircularLayout(content: WidgetContent): WidgetLayout {
     return createLayout("center", [{ kind: "icon", size: 26, ...getEmptyMessage(content).icon }]);
   }
   return createLayout("center", [
-    createText(formatBalance(content.total), 17, { font: "mono" }),
+    shrinkText(createBalanceText(content.total, 17), CIRCULAR_WIDTH),
     createText("to use", 11),
   ]);
 }
@@ -32,10 +36,11 @@ export function createRectangularLayout(content: WidgetContent): WidgetLayout {
     ]);
   }
   const [credit] = content.credits;
+  const status = createText(formatCreditStatus(credit), 14);
   return createLayout("leading", [
-    createText(formatCreditHeadline(credit), 15, { font: "semibold" }),
+    createText(credit.title, 15, { font: "semibold" }),
     createText(credit.cardName, 14, { color: "muted" }),
-    createText(formatDaysLeft(credit.daysLeft), 14),
+    shortenText(status, RECTANGULAR_WIDTH, formatShortCreditStatus(credit)),
   ]);
 }
 

@@ -57,8 +57,8 @@ export interface WidgetLayout extends ColumnNode {
   readonly theme: WidgetTheme;
 }
 
-/** The size inside a widget's margins, in points. */
-export interface ContentSize {
+/** In points. */
+export interface Size {
   readonly width: number;
   readonly height: number;
 }

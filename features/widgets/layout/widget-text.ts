@@ -17,6 +17,8 @@ interface EmptyMessage {
   readonly icon: Pick<IconNode, "name" | "color">;
   readonly title: string;
   readonly detail: string;
+  /** Replaces `detail` in a widget that is too narrow for it. */
+  readonly shortDetail?: string;
 }
 
 const CARD_ICON = { name: "creditcard", color: "primary" } as const;
@@ -37,7 +39,7 @@ export function formatBalance({ remaining, remainingUseCount }: Balance): string
 }
 
 /** Formats "$100 Dining credit", or only the title for a certificate. */
-export function formatCreditHeadline({ remaining, title }: WidgetCredit): string {
+function formatCreditHeadline({ remaining, title }: WidgetCredit): string {
   return remaining > 0 ? `${formatMoney(remaining)} ${title}` : title;
 }
 
@@ -51,11 +53,27 @@ export function formatShortDaysLeft(dayCount: number): string {
   return dayCount === 0 ? "Today" : `${dayCount}d`;
 }
 
+function prependAmount({ remaining }: WidgetCredit, text: string): string {
+  return remaining > 0 ? `${formatMoney(remaining)} · ${text}` : text;
+}
+
+/** Formats "$25 · 6 days left", without an amount for a certificate. */
+export function formatCreditStatus(credit: WidgetCredit): string {
+  return prependAmount(credit, formatDaysLeft(credit.daysLeft));
+}
+
+/** Formats "$25 · 6d", without an amount for a certificate. */
+export function formatShortCreditStatus(credit: WidgetCredit): string {
+  return prependAmount(credit, formatShortDaysLeft(credit.daysLeft));
+}
+
 export function getEmptyMessage(content: EmptyContent): EmptyMessage {
   const message = EMPTY_MESSAGES[content.kind];
-  return content.kind === "all-claimed" && content.nextCreditOn
-    ? { ...message, detail: `New credits ${formatMonthDay(content.nextCreditOn)}` }
-    : message;
+  if (content.kind !== "all-claimed" || !content.nextCreditOn) {
+    return message;
+  }
+  const date = formatMonthDay(content.nextCreditOn);
+  return { ...message, detail: `New credits ${date}`, shortDetail: `More ${date}` };
 }
 
 /** Returns what a screen reader says for the whole widget. */
