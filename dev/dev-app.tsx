@@ -7,6 +7,7 @@ import { Platform } from "react-native";
 import { registerDevMenu } from "./dev-menu";
 import { devOptionsSchema, type DevOptions } from "./dev-options";
 import { createDevServices } from "./dev-services";
+import { WidgetGallery } from "./widget-gallery/widget-gallery";
 
 function readInitialOptions(): DevOptions {
   return Platform.OS === "web"
@@ -29,5 +30,12 @@ export function DevApp(): ReactElement | null {
     }
   }, [options]);
 
-  return launch && <App key={launch.id} services={launch.services} />;
+  if (!launch) {
+    return null;
+  }
+  return options.widgetDate ? (
+    <WidgetGallery key={launch.id} services={launch.services} date={options.widgetDate} />
+  ) : (
+    <App key={launch.id} services={launch.services} />
+  );
 }

@@ -28,5 +28,10 @@ export function registerDevMenu(
       createItem(`Permission: ${permission}`, { permission }),
     ),
     ...STORAGE_FAULTS.map((storage) => createItem(`Storage: ${storage}`, { storage })),
+    createItem("Date picker: system", { datePicker: undefined }),
+    createItem("Date picker: throwing", { datePicker: "throwing" }),
+    createItem("Widget gallery: today", { widgetDate: today }),
+    createItem("Widget gallery: in two months", { widgetDate: addMonths(today, 2) }),
+    createItem("Widget gallery: close", { widgetDate: undefined }),
   ]);
 }

@@ -5,7 +5,7 @@ import { SCENARIO_NAMES } from "./samples/scenarios";
 import { BILLING_BEHAVIORS } from "./stand-ins/fake-entitlements";
 import { PERMISSION_OUTCOMES } from "./stand-ins/memory-reminder-scheduler";
 
-export const STORAGE_FAULTS = ["unreadable", "unwritable"] as const;
+export const STORAGE_FAULTS = ["unreadable", "unwritable", "slow"] as const;
 
 /** Set from the developer menu on a phone and from the query string in the browser. */
 export const devOptionsSchema = z.object({
@@ -14,6 +14,8 @@ export const devOptionsSchema = z.object({
   billing: z.enum(BILLING_BEHAVIORS).optional(),
   permission: z.enum(PERMISSION_OUTCOMES).optional(),
   storage: z.enum(STORAGE_FAULTS).optional(),
+  datePicker: z.literal("throwing").optional(),
+  widgetDate: dateSchema.optional(),
 });
 
 export type DevOptions = z.output<typeof devOptionsSchema>;

@@ -21,7 +21,9 @@ import { createFakeEntitlements } from "./stand-ins/fake-entitlements";
 import { createMemoryReminderScheduler } from "./stand-ins/memory-reminder-scheduler";
 import { createMemoryStorage } from "./stand-ins/memory-storage";
 import { createMemoryWidgetPublisher } from "./stand-ins/memory-widget-publisher";
+import { createSlowStorage } from "./stand-ins/slow-storage";
 import { TextDatePicker } from "./stand-ins/text-date-picker";
+import { ThrowingDatePicker } from "./stand-ins/throwing-date-picker";
 
 const ENTITLEMENT_KEY = "earnback-dev/entitlement";
 
@@ -41,7 +43,7 @@ async function createStorage(options: DevOptions, clock: Clock): Promise<KeyValu
     await storage.setItem(ROOT_KEY, (storage.values.get(ROOT_KEY) ?? "{}").slice(0, -1));
   }
   storage.setFailureRule((method) => options.storage === "unwritable" && method === "setItem");
-  return storage;
+  return options.storage === "slow" ? createSlowStorage(storage) : storage;
 }
 
 /** Remembers a purchase across restarts, as a store account does. */
@@ -67,6 +69,7 @@ export async function createDevServices(options: DevOptions): Promise<Services> 
   const clock = options.today ? createFakeClock(options.today) : systemClock;
   const storage = await createStorage(options, clock);
   const isBrowser = Platform.OS === "web";
+  const DatePicker = isBrowser ? TextDatePicker : SystemDatePicker;
   return {
     storage,
     clock,
@@ -75,7 +78,7 @@ export async function createDevServices(options: DevOptions): Promise<Services> 
     reminderScheduler: createMemoryReminderScheduler(options.permission),
     widgetPublisher: createMemoryWidgetPublisher(),
     backupFiles: isBrowser ? browserBackupFiles : deviceBackupFiles,
-    DatePicker: isBrowser ? TextDatePicker : SystemDatePicker,
+    DatePicker: options.datePicker === "throwing" ? ThrowingDatePicker : DatePicker,
     publisher,
   };
 }
