@@ -10,12 +10,20 @@ export async function setSafeAreaInsets(page, insets) {
   await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
 }
 
-/** Gives the page a phone's insets, and fails on a console error or a request to another host. */
+/**
+ * Gives the page a phone's insets. Fails on a request to another host, and on a console warning or
+ * error that does not match the `expectedLog` option.
+ */
 export const test = base.extend({
-  page: async ({ page, baseURL }, runTest) => {
+  expectedLog: [undefined, { option: true }],
+  page: async ({ page, baseURL, expectedLog }, runTest) => {
     const problems = [];
     page.on("pageerror", (error) => problems.push(error.message));
-    page.on("console", (message) => message.type() === "error" && problems.push(message.text()));
+    page.on("console", (message) => {
+      if (["warning", "error"].includes(message.type()) && !expectedLog?.test(message.text())) {
+        problems.push(message.text());
+      }
+    });
     page.on("request", (request) => {
       const url = new URL(request.url());
       if (url.protocol.startsWith("http") && url.origin !== baseURL) {
@@ -28,9 +36,14 @@ export const test = base.extend({
   },
 });
 
-/** Opens the preview with the dev entry's `options`, on September 24, 2027 by default. */
-export async function openApp(page, options = {}) {
-  await page.goto(`/?${new URLSearchParams({ today: "2027-09-24", ...options })}`);
+/** Loads the preview with the dev entry's `options`, on September 24, 2027 by default. */
+export function loadPreview(page, options) {
+  return page.goto(`/?${new URLSearchParams({ today: "2027-09-24", ...options })}`);
+}
+
+/** Loads the preview and waits for the app's first screen. */
+export async function openApp(page, options) {
+  await loadPreview(page, options);
   await page.getByRole("button").first().waitFor();
 }
 

@@ -40,3 +40,21 @@ test.describe("on Android", () => {
     await pressButton(page, SAVE_BUTTON);
   });
 });
+
+test.describe("when writing fails", () => {
+  test.use({ expectedLog: /^Failed to (save the wallet|store the backup|export a file)/ });
+  captureState("backup-not-restored", { scenario: "free", storage: "unwritable" }, async (page) => {
+    await pickBackupFile(page, await exportBackup(page));
+    await pressButton(page, "Replace my wallet");
+    await page.getByText("Backup not restored").waitFor();
+  });
+  captureState("backup-not-exported", { scenario: "free" }, async (page) => {
+    await pressControl(page, "tab", "Settings");
+    await page.evaluate(() => {
+      URL.createObjectURL = () => {
+        throw new Error("Simulated export failure");
+      };
+    });
+    await pressButton(page, SAVE_BUTTON);
+  });
+});

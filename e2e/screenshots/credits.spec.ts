@@ -1,3 +1,5 @@
+import { createTestWallet } from "@/test/wallets";
+
 import { enterText, pressButton, pressControl } from "../preview";
 import { captureState } from "./capture";
 
@@ -49,3 +51,22 @@ captureState("credits-long-text", { scenario: "long-text", isDense: true }, (pag
   openView(page, "Missed"),
 );
 captureState("credits-large", { scenario: "large" }, (page) => openView(page, "Claimed"));
+
+const newWallet = createTestWallet({ addedOn: "2027-09-02" });
+
+captureState("credits-nothing-claimed", { wallet: newWallet }, (page) => openView(page, "Claimed"));
+captureState("credits-nothing-missed", { wallet: newWallet }, (page) => openView(page, "Missed"));
+captureState("credits-none-tracked", { wallet: createTestWallet({ perks: [] }) }, openCredits);
+captureState("credits-undo-claim", { scenario: "free" }, async (page) => {
+  await openView(page, "Claimed");
+  await page
+    .getByRole("button", { name: /^Undo / })
+    .first()
+    .click();
+});
+captureState("credits-enrollment", { scenario: "empty" }, async (page) => {
+  await pressButton(page, "Amex Gold");
+  await pressButton(page, "Add card");
+  await openCredits(page);
+  await pressButton(page, "Claim $10 Dining credit, Amex Gold");
+});

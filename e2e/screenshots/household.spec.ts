@@ -1,5 +1,6 @@
 import { enterText, pressButton, pressControl } from "../preview";
 import { captureState } from "./capture";
+import { openSheet } from "./card-steps";
 
 async function openHousehold(page) {
   await pressControl(page, "tab", "Settings");
@@ -18,4 +19,19 @@ captureState("household-duplicate-name", { scenario: "household" }, async (page)
 captureState("household-move-cards", { scenario: "lapsed", isDense: true }, async (page) => {
   await openHousehold(page);
   await pressButton(page, "Delete Sam");
+});
+captureState("household-rename", { scenario: "household" }, async (page) => {
+  await openHousehold(page);
+  await pressButton(page, /^Sam/);
+});
+captureState("household-discard", { scenario: "household" }, async (page) => {
+  await openHousehold(page);
+  await pressButton(page, "Add a person");
+  await enterText(page, "Name", "Al");
+  await pressButton(page, "Close Add a person");
+});
+captureState("household-delete", { scenario: "long-text", isDense: true }, async (page) => {
+  await openHousehold(page);
+  await openSheet(page, /^Delete A household/, "Move their cards first");
+  await pressButton(page, /^Move /);
 });

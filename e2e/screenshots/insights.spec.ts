@@ -1,9 +1,9 @@
+import { addPartner } from "@/dev/samples/builders";
 import { closeCard } from "@/domain/actions/cards";
 import { addClaims, applyAction, createTestWallet } from "@/test/wallets";
 
 import { pressButton, pressControl } from "../preview";
 import { captureState } from "./capture";
-import { openStoredWallet } from "./stored-wallet";
 
 const openInsights = (page) => pressControl(page, "tab", "Insights");
 
@@ -16,12 +16,8 @@ async function scrollInsights(page, distance) {
   await page.mouse.wheel(0, distance);
 }
 
-/** `options.wallet` replaces the scenario. */
-function captureInsights(name, { wallet, ...options }, prepare) {
-  captureState(name, { scenario: "empty", ...options }, async (page) => {
-    if (wallet) {
-      await openStoredWallet(page, wallet);
-    }
+function captureInsights(name, options, prepare) {
+  captureState(name, options, async (page) => {
     await openInsights(page);
     await prepare?.(page);
   });
@@ -54,4 +50,7 @@ captureInsights("insights-one-month", {
 });
 captureInsights("insights-empty-month", { wallet: oneMonthWallet }, (page) =>
   pressButton(page, /^June: /),
+);
+captureInsights("insights-person-no-cards", { wallet: addPartner(oneMonthWallet) }, (page) =>
+  pressControl(page, "radio", "Sam"),
 );

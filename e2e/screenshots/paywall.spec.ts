@@ -1,4 +1,4 @@
-import { pressButton, pressControl } from "../preview";
+import { enterText, pressButton, pressControl } from "../preview";
 import { captureState } from "./capture";
 
 const BUY_BUTTON = /^Buy Premium/;
@@ -27,3 +27,16 @@ captureState(
   buyPremium,
 );
 captureState("paywall-pending", { scenario: "free", billing: "pending" }, buyPremium);
+captureState("paywall-cancelled", { scenario: "free", billing: "cancel" }, buyPremium);
+captureState("paywall-unreachable", { scenario: "free", billing: "unreachable" }, buyPremium);
+captureState("paywall-purchased", { scenario: "free" }, buyPremium);
+captureState("paywall-nothing-to-restore", { scenario: "free" }, async (page) => {
+  await openPaywall(page);
+  await pressButton(page, "Restore purchases");
+});
+captureState("paywall-card-limit", { scenario: "free" }, async (page) => {
+  await pressButton(page, "Add a card");
+  await enterText(page, "Search by card or bank", "Hilton Aspire");
+  await pressButton(page, /^Hilton Aspire, /);
+  await page.getByText("The free plan holds 3 cards").waitFor();
+});

@@ -2,7 +2,6 @@ import { addClaims, createTestWallet } from "@/test/wallets";
 
 import { pressButton, pressControl } from "../preview";
 import { captureState } from "./capture";
-import { openStoredWallet } from "./stored-wallet";
 
 async function openRecap(page) {
   await pressControl(page, "tab", "Insights");
@@ -11,10 +10,9 @@ async function openRecap(page) {
 
 /** Captures the recap that opens by itself for `wallet`. */
 function captureDueRecap(name, wallet) {
-  captureState(name, { scenario: "empty" }, async (page) => {
-    await openStoredWallet(page, wallet);
-    await page.getByRole("heading", { name: "August recap" }).waitFor();
-  });
+  captureState(name, { wallet }, (page) =>
+    page.getByRole("heading", { name: "August recap" }).waitFor(),
+  );
 }
 
 captureState("recap", { scenario: "household", isDense: true }, openRecap);
@@ -27,10 +25,7 @@ captureState("recap-logged", { scenario: "free" }, async (page) => {
   await openRecap(page);
   await pressButton(page, /^Log \$/);
 });
-captureState("recap-untracked", { scenario: "empty" }, async (page) => {
-  await openStoredWallet(page, createTestWallet({ addedOn: "2027-09-02" }));
-  await openRecap(page);
-});
+captureState("recap-untracked", { wallet: createTestWallet({ addedOn: "2027-09-02" }) }, openRecap);
 captureDueRecap("recap-nothing-captured", createTestWallet());
 captureDueRecap(
   "recap-all-claimed",

@@ -1,3 +1,5 @@
+import { createTestWallet } from "@/test/wallets";
+
 import { enterText, pressButton, pressControl } from "../preview";
 import { captureState } from "./capture";
 import { openCard, openSheet, scrollDown } from "./card-steps";
@@ -10,6 +12,19 @@ async function openSettingsPage(page, name) {
 const openPointValues = (page) => openSettingsPage(page, /^Point values/);
 const openBonuses = (page) => openSettingsPage(page, /^Sign-up bonuses/);
 
+const expiredBonusWallet = {
+  ...createTestWallet({ perks: [] }),
+  signupBonuses: [
+    {
+      userCardId: "card-1",
+      spendTarget: 400_000,
+      spentSoFar: 310_000,
+      deadline: "2027-08-31",
+      bonusPoints: 20_000,
+    },
+  ],
+};
+
 async function changePointValue(page) {
   await openPointValues(page);
   await pressButton(page, /^Amex Membership Rewards/);
@@ -17,10 +32,16 @@ async function changePointValue(page) {
   await pressButton(page, "Save");
 }
 
-captureState("point-values", { scenario: "household" }, changePointValue);
+captureState("point-values", { scenario: "household", isDense: true }, changePointValue);
 captureState("point-values-sheet", { scenario: "household" }, async (page) => {
   await changePointValue(page);
   await pressButton(page, /^Amex Membership Rewards/);
+});
+captureState("point-values-error", { scenario: "free", isDense: true }, async (page) => {
+  await openPointValues(page);
+  await pressButton(page, /^Amex Membership Rewards/);
+  await enterText(page, "Cents per point", "500");
+  await pressButton(page, "Save");
 });
 
 captureState("signup-bonuses", { scenario: "household", isDense: true }, async (page) => {
@@ -32,6 +53,8 @@ captureState("signup-bonuses", { scenario: "household", isDense: true }, async (
   await pressButton(page, "Save bonus");
 });
 captureState("signup-bonuses-no-cards", { scenario: "empty" }, openBonuses);
+captureState("signup-bonuses-read-only", { scenario: "lapsed" }, openBonuses);
+captureState("signup-bonuses-expired", { wallet: expiredBonusWallet }, openBonuses);
 captureState("signup-bonuses-sheet", { scenario: "household", isDense: true }, async (page) => {
   await openBonuses(page);
   await pressButton(page, /^Edit bonus/);

@@ -17,3 +17,8 @@ captureState("settings-privacy", { scenario: "free" }, async (page) => {
   await openSettings(page);
   await pressButton(page, "Privacy");
 });
+captureState(
+  "settings-long-text",
+  { scenario: "long-text", permission: "denied", isDense: true },
+  openSettings,
+);
