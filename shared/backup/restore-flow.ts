@@ -11,7 +11,9 @@ import { type TaskRunner } from "@/shared/tasks/use-exclusive-task";
 import { showFailureDialog } from "./failure-dialog";
 
 export interface RestoreEffects {
-  /** Paragraphs for the confirmation, shown after the backup's contents. */
+  /** The wallet whose contents are shown beside the backup's, if it is readable and has any. */
+  readonly replacedWallet?: Wallet;
+  /** Sentences for the confirmation, shown after the contents. */
   readonly notes: readonly string[];
   readonly isDestructive: boolean;
 }
@@ -56,13 +58,17 @@ function finishRestore(backup: Wallet, options: RestoreOptions): void {
 }
 
 function confirmRestore(backup: Wallet, options: RestoreOptions): void {
-  const { notes, isDestructive } = options.describeEffects(backup);
+  const { replacedWallet, notes, isDestructive } = options.describeEffects(backup);
   const { lastBackupOn } = backup.settings;
   const origin = lastBackupOn ? ` from ${formatFullDate(lastBackupOn)}` : "";
-  const contents = `In the backup${origin}:\n${describeWalletContents(backup)}`;
+  const details = [{ label: `In the backup${origin}`, value: describeWalletContents(backup) }];
+  if (replacedWallet) {
+    details.push({ label: "On this phone now", value: describeWalletContents(replacedWallet) });
+  }
   requestConfirmation({
     title: "Restore this backup?",
-    message: [contents, ...notes].join("\n\n"),
+    details,
+    message: notes.join(" "),
     confirmLabel: isDestructive ? "Replace my wallet" : "Restore",
     isDestructive,
     onConfirm: () => finishRestore(backup, options),

@@ -1,7 +1,6 @@
 import { useServices } from "@/core/services/services";
 import { useWalletStore } from "@/core/store/hooks";
 import { applyDeviceSettings } from "@/domain/actions/settings";
-import { describeWalletContents } from "@/domain/backup";
 import { getReadOnlyCardIds } from "@/domain/free-tier";
 import { formatQuantity } from "@/domain/text";
 import { type Wallet } from "@/domain/wallet";
@@ -21,15 +20,12 @@ function describeEffects(backup: Wallet, wallet: Wallet): RestoreEffects {
   const isDestructive = wallet.userCards.length > 0 || wallet.persons.length > 1;
   const readOnlyCount = getReadOnlyCardIds(applyDeviceSettings(backup, wallet.settings)).size;
   const notes = isDestructive
-    ? [
-        `On this phone now:\n${describeWalletContents(wallet)}`,
-        "The backup replaces your wallet and settings. This can’t be undone.",
-      ]
+    ? ["The backup replaces your wallet and settings. This can’t be undone."]
     : ["This phone has no cards yet, so only your settings are replaced."];
   if (readOnlyCount > 0) {
     notes.push(`On the free plan, ${formatQuantity(readOnlyCount, "card")} will be read-only.`);
   }
-  return { notes, isDestructive };
+  return { replacedWallet: isDestructive ? wallet : undefined, notes, isDestructive };
 }
 
 /** Calls `onRestored` once the backup is stored and shown. */

@@ -3,12 +3,20 @@ import { Keyboard, StyleSheet, View } from "react-native";
 import { create } from "zustand";
 
 import { Button } from "@/shared/components/button";
+import { ListGroup } from "@/shared/components/list";
 import { Text } from "@/shared/components/text";
 
 import { Dialog } from "./dialog";
 
+interface ConfirmationDetail {
+  readonly label: string;
+  readonly value: string;
+}
+
 interface Confirmation {
   readonly title: string;
+  /** Shown as a list above `message`. */
+  readonly details?: readonly ConfirmationDetail[];
   readonly message: string;
   readonly confirmLabel: string;
   readonly cancelLabel?: string;
@@ -45,6 +53,15 @@ function acceptConfirmation(): void {
   confirmation?.onConfirm();
 }
 
+function DetailRow({ label, value }: ConfirmationDetail): ReactElement {
+  return (
+    <View accessible aria-label={`${label}: ${value}`} style={styles.detail}>
+      <Text variant="caption">{label}</Text>
+      <Text variant="control">{value}</Text>
+    </View>
+  );
+}
+
 export function ConfirmationHost(): ReactElement | null {
   const { confirmation, isBlockingTaps } = useConfirmationStore();
   useEffect(() => closeConfirmation, []);
@@ -54,6 +71,13 @@ export function ConfirmationHost(): ReactElement | null {
   const { title, message, confirmLabel, cancelLabel = "Cancel", isDestructive } = confirmation;
   return (
     <Dialog title={title} onClose={closeConfirmation}>
+      {confirmation.details && (
+        <ListGroup>
+          {confirmation.details.map((detail) => (
+            <DetailRow key={detail.label} {...detail} />
+          ))}
+        </ListGroup>
+      )}
       <Text color="muted" marginBottom={8}>
         {message}
       </Text>
@@ -66,3 +90,5 @@ export function ConfirmationHost(): ReactElement | null {
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({ detail: { paddingHorizontal: 12, paddingVertical: 8 } });

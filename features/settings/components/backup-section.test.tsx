@@ -156,8 +156,10 @@ describe("exporting", () => {
 describe("restoring", () => {
   it("shows what the file holds and what it replaces", async () => {
     await pickFile(await openSettings(), BACKUP_TEXT);
-    expect(screen.getByText(/from Apr 20, 2027: 2 cards, 9 claims and 2 people/)).toBeOnTheScreen();
-    expect(screen.getByText(/On this phone now: 1 card and 1 claim/)).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText(/from Apr 20, 2027: 2 cards, 9 claims and 2 people/),
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText(/On this phone now: 1 card and 1 claim/)).toBeOnTheScreen();
   });
 
   it("shows progress while it reads the file", async () => {
