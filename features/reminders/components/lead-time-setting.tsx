@@ -33,16 +33,14 @@ export function LeadTimeSetting(): ReactElement {
           icon="bell-outline"
           label="Expiring credits"
           value={formatLeadTime(dayCount)}
-          description={
-            isPremium
-              ? "You can also set it per credit"
-              : `Choose 1 to ${LIMITS.reminderDays} days with Premium`
-          }
           trailingIcon={isPremium ? "chevron-right" : "lock-outline"}
           onPress={() => requirePremium({ feature: "reminders" }, () => setIsSheetOpen(true))}
         />
       </ListGroup>
       <Text variant="caption" marginHorizontal={4}>
+        {isPremium
+          ? "Each credit can have its own day."
+          : `Choose 1 to ${LIMITS.reminderDays} days with Premium.`}{" "}
         You also get a reminder {formatLeadTime(FEE_REMINDER_DAYS)} an annual fee and{" "}
         {formatLeadTime(BONUS_REMINDER_DAYS)} a sign-up bonus ends.
       </Text>

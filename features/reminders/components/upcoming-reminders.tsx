@@ -11,6 +11,7 @@ import { EmptyState } from "@/shared/components/empty-state";
 import { ListGroup, SectionHeader } from "@/shared/components/list";
 import { Column, Surface } from "@/shared/components/stack";
 import { Text } from "@/shared/components/text";
+import { useEnableReminders } from "@/shared/reminders/use-reminder-permission";
 
 import { NotificationRow } from "./notification-row";
 
@@ -19,6 +20,7 @@ const MAX_ROW_COUNT = 5;
 function NoReminders(): ReactElement {
   const navigation = useNavigation();
   const wallet = useWallet();
+  const enableReminders = useEnableReminders();
   if (!wallet.settings.notificationsGranted) {
     return (
       <EmptyState
@@ -26,7 +28,9 @@ function NoReminders(): ReactElement {
         tone="warning"
         title="Nothing is scheduled"
         description="Allow notifications and Earnback will tell you before a credit expires."
-      />
+      >
+        <Button label="Turn on reminders" onPress={enableReminders} />
+      </EmptyState>
     );
   }
   if (listOpenCards(wallet).length === 0) {
@@ -36,7 +40,7 @@ function NoReminders(): ReactElement {
         title="No reminders yet"
         description="Add a card and Earnback will tell you before its credits expire."
       >
-        <Button label="Add a card" onPress={() => navigation.navigate("AddCard")} />
+        <Button icon="plus" label="Add a card" onPress={() => navigation.navigate("AddCard")} />
       </EmptyState>
     );
   }

@@ -56,6 +56,12 @@ describe("the Reminders screen", () => {
     await openReminders({ permission: "denied" });
     expect(screen.getByText("Nothing is scheduled")).toBeOnTheScreen();
   });
+
+  it("lists the reminders once they are turned on from the empty state", async () => {
+    await openReminders({ permission: "undetermined" });
+    await pressButton("Turn on reminders");
+    expect(screen.getByLabelText(/^Apr 27: Dining credit/)).toBeOnTheScreen();
+  });
 });
 
 describe("the permission", () => {
