@@ -1,16 +1,21 @@
 import { type ReactElement } from "react";
 
-import { type Person, type UserCard } from "@/domain/schemas/wallet";
+import { type HeldCard } from "@/domain/held-cards";
+import { type Person } from "@/domain/schemas/wallet";
 import { IconButton } from "@/shared/components/button";
 import { ListRow } from "@/shared/components/list";
-import { Row } from "@/shared/components/stack";
+import { Column, Row } from "@/shared/components/stack";
 import { Text } from "@/shared/components/text";
 
+import { CardStrip } from "./card-strip";
 import { formatCardCount } from "../model/card-count-text";
+
+/** The row's padding, the avatar and the gap after it. */
+const NAME_OFFSET = 66;
 
 interface PersonRowProps {
   readonly person: Person;
-  readonly cards: readonly UserCard[];
+  readonly cards: readonly HeldCard[];
   readonly onRename: () => void;
   readonly onDelete: () => void;
 }
@@ -39,17 +44,29 @@ function Avatar({ person }: Pick<PersonRowProps, "person">): ReactElement {
 
 export function PersonRow({ person, cards, onRename, onDelete }: PersonRowProps): ReactElement {
   const cardCountText = cards.length > 0 ? formatCardCount(cards) : "No cards";
+  const openCards = cards.filter(({ closedOn }) => !closedOn);
   return (
-    <ListRow
-      title={person.name}
-      subtitle={person.isPrimary ? `Main cardholder · ${cardCountText}` : cardCountText}
-      leading={<Avatar person={person} />}
-      trailing={
-        !person.isPrimary && (
-          <IconButton icon="trash-can-outline" label={`Delete ${person.name}`} onPress={onDelete} />
-        )
-      }
-      onPress={onRename}
-    />
+    <Column>
+      <ListRow
+        title={person.name}
+        subtitle={person.isPrimary ? `Main cardholder · ${cardCountText}` : cardCountText}
+        leading={<Avatar person={person} />}
+        trailing={
+          !person.isPrimary && (
+            <IconButton
+              icon="trash-can-outline"
+              label={`Delete ${person.name}`}
+              onPress={onDelete}
+            />
+          )
+        }
+        onPress={onRename}
+      />
+      {openCards.length > 0 && (
+        <Column paddingLeft={NAME_OFFSET} paddingRight={14} paddingBottom={14}>
+          <CardStrip cards={openCards} />
+        </Column>
+      )}
+    </Column>
   );
 }

@@ -1,7 +1,7 @@
 import { type ReactElement } from "react";
 
 import { useIsPremium, useWallet } from "@/core/store/hooks";
-import { listOwnedCards } from "@/domain/actions/persons";
+import { listHeldCards } from "@/domain/held-cards";
 import { Banner } from "@/shared/components/banner";
 import { Button } from "@/shared/components/button";
 import { EmptyState } from "@/shared/components/empty-state";
@@ -42,7 +42,7 @@ export function HouseholdScreen(): ReactElement {
             <PersonRow
               key={person.id}
               person={person}
-              cards={listOwnedCards(wallet, person.id)}
+              cards={listHeldCards(wallet).filter(({ ownerId }) => ownerId === person.id)}
               onRename={() => startRenaming(person)}
               onDelete={() => startDeleting(person)}
             />
@@ -50,7 +50,7 @@ export function HouseholdScreen(): ReactElement {
         </ListGroup>
         <Text variant="caption" marginHorizontal={4}>
           Tap a name to change it.
-          {hasMembers && " You pick a card’s owner when you add or edit it."}
+          {hasMembers && " You pick the cardholder when you add or edit a card."}
         </Text>
         {!hasMembers && (
           <Column flexGrow={1} justifyContent="center">
