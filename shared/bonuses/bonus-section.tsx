@@ -22,7 +22,12 @@ export function BonusSection({ card }: { readonly card: HeldCard }): ReactElemen
     <Column>
       <SectionHeader title="Sign-up bonus">
         {bonus && card.isEditable && (
-          <TextButton label="Edit" accessibilityLabel="Edit sign-up bonus" onPress={openSheet} />
+          <TextButton
+            icon="pencil-outline"
+            label="Edit"
+            accessibilityLabel="Edit sign-up bonus"
+            onPress={openSheet}
+          />
         )}
       </SectionHeader>
       <Surface>

@@ -34,7 +34,14 @@ function RemoveBonusButton({ bonus, onRemoved }: RemoveBonusButtonProps): ReactE
       });
     }
   }
-  return <TextButton label="Remove bonus" color="danger" onPress={removeWithUndo} />;
+  return (
+    <TextButton
+      icon="trash-can-outline"
+      label="Remove bonus"
+      color="danger"
+      onPress={removeWithUndo}
+    />
+  );
 }
 
 interface BonusSheetProps {

@@ -6,13 +6,13 @@ import { EmptyState } from "@/shared/components/empty-state";
 import { StackHeader } from "@/shared/layout/headers";
 import { Screen, ScreenScroll } from "@/shared/layout/screen";
 
-/** Shown by a route whose `userCardId` is not in the wallet. */
+/** Shown by a route whose card has left the wallet, as when a restore ends while it is open. */
 export function MissingCardScreen(): ReactElement {
   const navigation = useNavigation();
   return (
     <Screen>
       <StackHeader title="Card" />
-      <ScreenScroll>
+      <ScreenScroll contentContainerStyle={{ paddingTop: "30%" }}>
         <EmptyState
           icon="credit-card-off-outline"
           title="Card not found"

@@ -13,6 +13,12 @@ import { listRateLines } from "./rate-lines";
 import { RateSelectionRow } from "./rate-selection-row";
 import { useCardCurrency } from "./use-card-currency";
 
+/** Of the `money` text variant, in points. */
+const CHARACTER_WIDTH = 9;
+
+/** Aligns the titles with the label of the picker's row. */
+const MIN_MULTIPLIER_LENGTH = 3;
+
 /** What `card` earns today, with the picker for its chosen or rotating rate. */
 export function EarnRatesSection({ card }: { readonly card: HeldCard }): ReactElement | null {
   const today = useToday();
@@ -22,6 +28,10 @@ export function EarnRatesSection({ card }: { readonly card: HeldCard }): ReactEl
   if (lines.length === 0) {
     return null;
   }
+  const multiplierLengths = lines.map(
+    ({ multiplier }) => formatMultiplier(multiplier, currency.unit).length,
+  );
+  const multiplierWidth = Math.max(MIN_MULTIPLIER_LENGTH, ...multiplierLengths) * CHARACTER_WIDTH;
   return (
     <Column>
       <SectionHeader title="What it earns">
@@ -33,8 +43,8 @@ export function EarnRatesSection({ card }: { readonly card: HeldCard }): ReactEl
         <Column gap={10} padding={14}>
           {lines.map(({ key, multiplier, title, conditions }) => (
             <View key={key} accessible>
-              <Row gap={8} alignItems="flex-start">
-                <Text variant="money" color="primary" lineHeight={21} minWidth={36}>
+              <Row gap={7} alignItems="flex-start">
+                <Text variant="money" color="primary" lineHeight={21} minWidth={multiplierWidth}>
                   {formatMultiplier(multiplier, currency.unit)}
                 </Text>
                 <Column flex={1}>

@@ -62,13 +62,15 @@ function SheetBackdrop({
   onPress,
   ...backdropProps
 }: BottomSheetBackdropProps & { readonly onPress: () => void }): ReactElement {
+  const backgroundColor = useColor("backdrop");
   return (
     <BottomSheetBackdrop
       {...backdropProps}
       accessible={false}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
-      opacity={0.6}
+      opacity={1}
+      style={[backdropProps.style, { backgroundColor }]}
       // Every built-in behavior moves the sheet, which is for `onClose` to decide.
       pressBehavior="none"
     >

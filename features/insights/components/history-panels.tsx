@@ -54,7 +54,7 @@ export function HistoryPanels({ history, cards }: HistoryPanelsProps): ReactElem
           title="Your chart starts with a claim"
           description={`Nothing captured since ${startDate}. Claim a credit to see it by month and category.`}
         >
-          <Button label="See open credits" onPress={() => openCredits("open")} />
+          <Button label="See credits to use" onPress={() => openCredits("open")} />
         </EmptyState>
       </Surface>
     );

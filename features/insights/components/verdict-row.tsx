@@ -30,9 +30,9 @@ export function VerdictRow({ summary }: { readonly summary: CardSummary }): Reac
   return (
     <Touchable onPress={() => navigation.navigate("CardDetail", { userCardId: card.id })}>
       <Column gap={4} paddingHorizontal={14} paddingVertical={12}>
-        <Row gap={12}>
+        <Row gap={12} alignItems="flex-start">
           <CardThumbnail faceColor={card.product.faceColor} />
-          <Column flex={1}>
+          <Column flex={1} gap={isRegularWidth ? 0 : 3}>
             <Text variant="label">{card.label}</Text>
             <Row columnGap={6} rowGap={4} flexWrap="wrap" justifyContent="space-between">
               <Text variant="caption" flexShrink={1}>

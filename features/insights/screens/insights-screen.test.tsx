@@ -224,7 +224,7 @@ describe("the empty states", () => {
 
   it("offer the open credits when nothing is claimed", async () => {
     await openInsights(createPremiumWallet());
-    await pressButton("See open credits");
+    await pressButton("See credits to use");
     expect(screen.getByRole("radio", { name: "To use" })).toBeChecked();
   });
 });

@@ -20,10 +20,10 @@ export function PointValueRow({ value, onPress }: PointValueRowProps): ReactElem
       aria-label={`${value.name}, ${formatPointValue(value)}, ${source}`}
       onPress={onPress}
     >
-      <Row gap={6} paddingLeft={14} paddingRight={10} paddingVertical={10}>
+      <Row minHeight={50} gap={6} paddingLeft={14} paddingRight={10} paddingVertical={10}>
         <Column flex={1}>
           <Text variant="label">{value.name}</Text>
-          <Text variant="caption">{source}</Text>
+          {isCustom && <Text variant="caption">{source}</Text>}
         </Column>
         <Text variant="money" color={isCustom ? "primary" : "text"}>
           {value.centsPerPoint}¢

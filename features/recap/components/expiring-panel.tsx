@@ -24,7 +24,7 @@ function ExpiringRow({ period }: { readonly period: PerkPeriod }): ReactElement 
       aria-label={`${perk.terms.title}, ${card.label}, ${value} left`}
     >
       <RecapRow title={perk.terms.title} subtitle={card.label}>
-        <Text variant="money">{value}</Text>
+        <Text variant={perk.terms.certificate ? "label" : "money"}>{value}</Text>
       </RecapRow>
     </View>
   );

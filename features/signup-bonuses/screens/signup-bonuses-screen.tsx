@@ -7,6 +7,7 @@ import { BonusSheet } from "@/shared/bonuses/bonus-sheet";
 import { Button } from "@/shared/components/button";
 import { EmptyState } from "@/shared/components/empty-state";
 import { SectionHeader } from "@/shared/components/list";
+import { Column } from "@/shared/components/stack";
 import { Text } from "@/shared/components/text";
 import { GroupedList } from "@/shared/layout/grouped-list";
 import { StackHeader } from "@/shared/layout/headers";
@@ -47,13 +48,19 @@ export function SignupBonusesScreen(): ReactElement {
         )}
         renderSectionHeader={({ title }) => <SectionHeader title={title} />}
         empty={
-          <EmptyState
-            icon="flag-checkered"
-            title="Never miss a welcome offer"
-            description="Add a card, then track the spending that earns its bonus."
-          >
-            <Button icon="plus" label="Add a card" onPress={() => navigation.navigate("AddCard")} />
-          </EmptyState>
+          <Column paddingTop="30%">
+            <EmptyState
+              icon="flag-checkered"
+              title="Never miss a welcome offer"
+              description="Add a card, then track the spending that earns its bonus."
+            >
+              <Button
+                icon="plus"
+                label="Add a card"
+                onPress={() => navigation.navigate("AddCard")}
+              />
+            </EmptyState>
+          </Column>
         }
       />
       {editedCard && <BonusSheet card={editedCard} onClose={() => setEditedCard(undefined)} />}
