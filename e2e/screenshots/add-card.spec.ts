@@ -27,6 +27,9 @@ captureState("add-card-search", { scenario: "empty" }, (page) => searchCards(pag
 captureState("add-card-no-results", { scenario: "empty", isDense: true }, (page) =>
   searchCards(page, "credit union"),
 );
+captureState("add-card-other-bank", { scenario: "empty" }, (page) =>
+  searchCards(page, "sapphire").then(() => pressControl(page, "radio", "Amex")),
+);
 captureState("add-card-added", { scenario: "empty" }, async (page) => {
   await openCardSetup(page, "Gold Card");
   await pressButton(page, "Add card");

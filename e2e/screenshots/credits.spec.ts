@@ -56,7 +56,11 @@ const newWallet = createTestWallet({ addedOn: "2027-09-02" });
 
 captureState("credits-nothing-claimed", { wallet: newWallet }, (page) => openView(page, "Claimed"));
 captureState("credits-nothing-missed", { wallet: newWallet }, (page) => openView(page, "Missed"));
-captureState("credits-none-tracked", { wallet: createTestWallet({ perks: [] }) }, openCredits);
+captureState(
+  "credits-none-tracked",
+  { wallet: createTestWallet({ perks: [], addedOn: "2027-09-02" }) },
+  openCredits,
+);
 captureState("credits-undo-claim", { scenario: "free" }, async (page) => {
   await openView(page, "Claimed");
   await page

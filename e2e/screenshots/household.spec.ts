@@ -7,12 +7,12 @@ async function openHousehold(page) {
   await pressButton(page, /^Household/);
 }
 
-captureState("household", { scenario: "household" }, openHousehold);
+captureState("household", { scenario: "household", isDense: true }, openHousehold);
 captureState("household-free", { scenario: "free", isDense: true }, openHousehold);
 captureState("household-long-text", { scenario: "long-text", isDense: true }, openHousehold);
 captureState("household-duplicate-name", { scenario: "household" }, async (page) => {
   await openHousehold(page);
-  await pressButton(page, "Add a person");
+  await openSheet(page, "Add a person", "Add a person");
   await enterText(page, "Name", "sam");
   await pressButton(page, "Add to household");
 });
@@ -26,7 +26,7 @@ captureState("household-rename", { scenario: "household" }, async (page) => {
 });
 captureState("household-discard", { scenario: "household" }, async (page) => {
   await openHousehold(page);
-  await pressButton(page, "Add a person");
+  await openSheet(page, "Add a person", "Add a person");
   await enterText(page, "Name", "Al");
   await pressButton(page, "Close Add a person");
 });

@@ -5,7 +5,7 @@ import { openCard, openSheet } from "./card-steps";
 
 const UNREADABLE = { scenario: "free", storage: "unreadable" };
 
-test.use({ expectedLog: /Failed to load the wallet|Simulated render failure/ });
+test.use({ expectedLog: /Failed to (load the|store an empty) wallet|Simulated render failure/ });
 
 captureState("recovery-unreadable", { ...UNREADABLE, isDense: true });
 captureState("recovery-retry-failed", UNREADABLE, (page) => pressButton(page, "Try again"));
@@ -14,6 +14,18 @@ captureState("recovery-newer-version", {}, async (page) => {
   await page.addInitScript(() => localStorage.setItem("earnback/wallet", '{"schemaVersion":2}'));
   await page.reload();
   await page.getByText("Earnback needs an update").waitFor();
+});
+captureState("recovery-start-over-failed", {}, async (page) => {
+  await page.addInitScript(() => localStorage.setItem("earnback/wallet", "{"));
+  await page.reload();
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error("Simulated storage failure");
+    };
+  });
+  await pressButton(page, "Start over");
+  await pressButton(page, "Erase and start over");
+  await page.getByText("Couldn’t start over").waitFor();
 });
 
 captureState(

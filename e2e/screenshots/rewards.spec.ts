@@ -13,7 +13,7 @@ const openPointValues = (page) => openSettingsPage(page, /^Point values/);
 const openBonuses = (page) => openSettingsPage(page, /^Sign-up bonuses/);
 
 const expiredBonusWallet = {
-  ...createTestWallet({ perks: [] }),
+  ...createTestWallet({ perks: [], addedOn: "2027-09-02" }),
   signupBonuses: [
     {
       userCardId: "card-1",
@@ -39,7 +39,7 @@ captureState("point-values-sheet", { scenario: "household" }, async (page) => {
 });
 captureState("point-values-error", { scenario: "free", isDense: true }, async (page) => {
   await openPointValues(page);
-  await pressButton(page, /^Amex Membership Rewards/);
+  await openSheet(page, /^Amex Membership Rewards/, "Amex Membership Rewards");
   await enterText(page, "Cents per point", "500");
   await pressButton(page, "Save");
 });
