@@ -70,7 +70,20 @@ export function ConfirmationHost(): ReactElement | null {
   }
   const { title, message, confirmLabel, cancelLabel = "Cancel", isDestructive } = confirmation;
   return (
-    <Dialog title={title} onClose={closeConfirmation}>
+    <Dialog
+      title={title}
+      onClose={closeConfirmation}
+      actions={
+        <>
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? "danger" : "primary"}
+            onPress={acceptConfirmation}
+          />
+          <Button label={cancelLabel} variant="secondary" onPress={closeAfterTap} />
+        </>
+      }
+    >
       {confirmation.details && (
         <ListGroup>
           {confirmation.details.map((detail) => (
@@ -78,15 +91,7 @@ export function ConfirmationHost(): ReactElement | null {
           ))}
         </ListGroup>
       )}
-      <Text color="muted" marginBottom={8}>
-        {message}
-      </Text>
-      <Button
-        label={confirmLabel}
-        variant={isDestructive ? "danger" : "primary"}
-        onPress={acceptConfirmation}
-      />
-      <Button label={cancelLabel} variant="secondary" onPress={closeAfterTap} />
+      <Text color="muted">{message}</Text>
     </Dialog>
   );
 }

@@ -14,11 +14,13 @@ interface DialogProps {
   readonly title: string;
   /** Called on Android's back button. */
   readonly onClose: () => void;
+  /** Buttons that stay in view while `children` scroll. */
+  readonly actions?: ReactNode;
   readonly children: ReactNode;
 }
 
 /** A centred modal panel that is open for as long as it is mounted. */
-export function Dialog({ title, onClose, children }: DialogProps): ReactElement {
+export function Dialog({ title, onClose, actions, children }: DialogProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   openDialogFlag.useHold(true);
@@ -43,13 +45,18 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactElement 
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ gap: 10, padding: 20 }}
+            contentContainerStyle={{ gap: 10, padding: 20, paddingBottom: actions ? 0 : 20 }}
           >
             <Text role="heading" variant="title">
               {title}
             </Text>
             {children}
           </ScrollView>
+          {actions && (
+            <Column gap={10} padding={20} paddingTop={18}>
+              {actions}
+            </Column>
+          )}
         </Surface>
       </Column>
     </Modal>
