@@ -3,6 +3,7 @@ import fc from "fast-check";
 import { CATALOG } from "@/catalog/catalog";
 import { createContext, createSequentialId, PARTNER_ID, PRIMARY_ID } from "@/dev/samples/builders";
 import { applyAutoClaims } from "@/domain/actions/auto-claims";
+import { changeProduct } from "@/domain/actions/card-entries";
 import { addCard, closeCard, deleteCard, editCard, reopenCard } from "@/domain/actions/cards";
 import { recordClaim, undoClaim } from "@/domain/actions/claims";
 import { deleteCustomPerk, saveCustomPerk } from "@/domain/actions/custom-perks";
@@ -33,12 +34,22 @@ const CUSTOM_PRODUCT = createProduct({
   ],
 });
 
+function createNewCard(index) {
+  return {
+    userCardId: createSequentialId(),
+    product: CATALOG[index % CATALOG.length],
+    details: { ownerId: PRIMARY_ID, anniversaryMonth: null },
+  };
+}
+
 /** Each entry maps the generated values of a step to an action and the rest of its input. */
 const ACTION_FACTORIES = [
   ({ amount }) => [recordClaim, { amount, claimId: createSequentialId() }],
   ({ perk }) => [undoClaim, { claimId: perk?.activeClaims[0]?.id }],
   ({ amount }) => [setTrackingMode, { mode: "auto", amount }],
+  ({ perk }) => [setTrackingMode, { mode: "auto", amount: perk?.terms.amount }],
   () => [setTrackingMode, { mode: "ignored" }],
+  () => [setTrackingMode, { mode: "manual" }],
   ({ amount }) => [correctPerk, { amount, resetBasis: "anniversary" }],
   ({ amount, text }) => [
     saveCustomPerk,
@@ -56,12 +67,14 @@ const ACTION_FACTORIES = [
   () => [closeCard, {}],
   () => [reopenCard, {}],
   () => [deleteCard, {}],
-  ({ index }) => [
-    addCard,
+  ({ index }) => [addCard, createNewCard(index)],
+  ({ index, amount, perk }) => [
+    changeProduct,
     {
-      userCardId: createSequentialId(),
-      product: CATALOG[index % CATALOG.length],
-      details: { ownerId: PRIMARY_ID, anniversaryMonth: null },
+      ...createNewCard(index),
+      fee: { amount, scope: "year" },
+      replacedCardId: perk?.key.userCardId,
+      replacedCardFee: amount,
     },
   ],
 ];
