@@ -2,7 +2,7 @@ import { playHaptic } from "@/shared/feedback/haptics";
 import { requestConfirmation } from "@/shared/overlays/confirmation";
 
 /** iOS drops a dialog, picker or share sheet that is presented while another is closing. */
-const DISMISSAL_DURATION_MS = 500;
+export const DISMISSAL_DURATION_MS = 500;
 
 interface FailureDialog {
   readonly title: string;

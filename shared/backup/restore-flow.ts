@@ -8,7 +8,7 @@ import { type Wallet } from "@/domain/wallet";
 import { requestConfirmation } from "@/shared/overlays/confirmation";
 import { type TaskRunner } from "@/shared/tasks/use-exclusive-task";
 
-import { showFailureDialog } from "./failure-dialog";
+import { DISMISSAL_DURATION_MS, showFailureDialog } from "./failure-dialog";
 
 export interface RestoreEffects {
   /** The wallet whose contents are shown beside the backup's, if it is readable and has any. */
@@ -86,6 +86,7 @@ export function startRestore(options: RestoreOptions): void {
       );
     });
     if (result?.ok) {
+      await new Promise((resolve) => setTimeout(resolve, DISMISSAL_DURATION_MS));
       confirmRestore(result.value, options);
     } else if (result) {
       showFailureDialog({

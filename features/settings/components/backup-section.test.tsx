@@ -55,6 +55,16 @@ it("restores every card, claim and setting of an export on a fresh install", asy
   expect(await readStoredWallet(newServices)).toEqual(await readStoredWallet(oldServices));
 });
 
+it("lets the file picker close before it asks to restore", async () => {
+  const { backupFiles } = await openSettings();
+  backupFiles.selectFile(BACKUP_TEXT);
+  await act(async () => fireEvent.press(screen.getByRole("button", { name: /^Restore from/ })));
+  await advanceTime(300);
+  expect(screen.queryByText("Restore this backup?")).not.toBeOnTheScreen();
+  await advanceTime();
+  expect(screen.getByText("Restore this backup?")).toBeOnTheScreen();
+});
+
 describe("exporting", () => {
   it.each([
     [undefined, "Never exported"],
@@ -281,6 +291,7 @@ describe("a file that cannot be restored", () => {
     await pickFile(services, "");
     services.backupFiles.selectFile(BACKUP_TEXT);
     await pressButton("Choose another file");
+    await advanceTime();
     expect(screen.getByText("Restore this backup?")).toBeOnTheScreen();
   });
 });
