@@ -91,16 +91,19 @@ function getCaptureHistory(cards: readonly HeldCard[], today: LocalDate): Captur
   };
   const windows = listPeriodWindows({ period: "monthly", resetBasis: "calendar" }, {}, range);
   // Card by card, so that a large wallet's claims are read from memory once, not once a month.
-  const cardTotals = cards.map((card) => windows.map((window) => sumCardClaims(card, window)));
+  const cardHistories = cards.map((card) => ({
+    totals: windows.map((window) => sumCardClaims(card, window)),
+    credits: listCapturedCredits([card], range),
+  }));
   const months = windows.map((window, index) => ({
     ...window,
-    captured: sumBy(cardTotals, (totals) => totals[index] ?? 0),
+    captured: sumBy(cardHistories, ({ totals }) => totals[index] ?? 0),
   }));
   return {
     ...range,
     captured: sumCaptured(months),
     months,
-    categories: listCategoryShares(listCapturedCredits(cards, range)),
+    categories: listCategoryShares(cardHistories.flatMap(({ credits }) => credits)),
   };
 }
 

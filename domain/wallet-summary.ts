@@ -40,6 +40,8 @@ export interface CardSummary extends FeeYearResult {
   /** False once a closed card's last fee year has ended. */
   readonly countsInNet: boolean;
   readonly perks: readonly PerkSummary[];
+  /** The card's share of the wallet's calendar totals. */
+  readonly totals: Totals;
 }
 
 interface WalletSummary {
@@ -47,24 +49,7 @@ interface WalletSummary {
   readonly cards: readonly CardSummary[];
 }
 
-/** Returns the same object until `card` or `today` changes. */
-export const summarizeCard = memoizeLatest((card: HeldCard, today: LocalDate): CardSummary => {
-  const feeYear = getFeeYear(card, getEarlierDate(today, card.closedOn));
-  const perks = card.perks.map((perk) => {
-    const period = getPerkPeriod(card, perk, today);
-    const remaining = period && isPerkTracked(card, perk) ? period.remaining : 0;
-    return { id: perk.terms.id, remaining, perk, period };
-  });
-  return {
-    id: card.id,
-    card,
-    countsInNet: today <= feeYear.end,
-    perks,
-    ...getFeeYearResult(card, feeYear),
-  };
-});
-
-const calculateCardTotals = memoizeLatest((card: HeldCard, today: LocalDate): Totals => {
+function calculateCardTotals(card: HeldCard, today: LocalDate): Totals {
   const month = getCalendarWindow("monthly", today);
   const quarter = getCalendarWindow("quarterly", today);
   const year = getCalendarWindow("annual", today);
@@ -87,17 +72,35 @@ const calculateCardTotals = memoizeLatest((card: HeldCard, today: LocalDate): To
       ),
     },
   };
+}
+
+/** Returns the same object until `card` or `today` changes. */
+export const summarizeCard = memoizeLatest((card: HeldCard, today: LocalDate): CardSummary => {
+  const feeYear = getFeeYear(card, getEarlierDate(today, card.closedOn));
+  const perks = card.perks.map((perk) => {
+    const period = getPerkPeriod(card, perk, today);
+    const remaining = period && isPerkTracked(card, perk) ? period.remaining : 0;
+    return { id: perk.terms.id, remaining, perk, period };
+  });
+  return {
+    id: card.id,
+    card,
+    countsInNet: today <= feeYear.end,
+    perks,
+    totals: calculateCardTotals(card, today),
+    ...getFeeYearResult(card, feeYear),
+  };
 });
 
 export function summarizeCards(cards: readonly HeldCard[], today: LocalDate): WalletSummary {
-  const cardTotals = cards.map((card) => calculateCardTotals(card, today));
+  const summaries = cards.map((card) => summarizeCard(card, today));
   const sumTotals = (span: keyof Totals): Total => ({
-    claimed: sumBy(cardTotals, (totals) => totals[span].claimed),
-    remaining: sumBy(cardTotals, (totals) => totals[span].remaining),
+    claimed: sumBy(summaries, ({ totals }) => totals[span].claimed),
+    remaining: sumBy(summaries, ({ totals }) => totals[span].remaining),
   });
   return {
     totals: { month: sumTotals("month"), quarter: sumTotals("quarter"), year: sumTotals("year") },
-    cards: cards.map((card) => summarizeCard(card, today)),
+    cards: summaries,
   };
 }
 
