@@ -1,5 +1,5 @@
 import { type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Icon } from "@/shared/components/icon";
 import { ProgressBar } from "@/shared/components/progress-bar";
@@ -14,8 +14,19 @@ const FACES = [
   { faceColor: "gold", transform: [{ translateX: 38 }, { translateY: 6 }, { rotate: "9deg" }] },
 ] as const;
 
+interface CardIllustrationProps {
+  /** In a shorter window, relative to the text size, the screen's content needs the room. */
+  readonly minWindowHeight?: number;
+}
+
 /** Three overlapping cards, as decoration. */
-export function CardIllustration(): ReactElement {
+export function CardIllustration({
+  minWindowHeight = 660,
+}: CardIllustrationProps): ReactElement | null {
+  const { height, fontScale } = useWindowDimensions();
+  if (height / fontScale < minWindowHeight) {
+    return null;
+  }
   return (
     <HeroTheme>
       <Column aria-hidden height={196} alignItems="center" justifyContent="center">

@@ -1,5 +1,4 @@
 import { type ReactElement } from "react";
-import { useWindowDimensions } from "react-native";
 
 import { useRestoreBackup } from "@/shared/backup/use-restore-backup";
 import { CardIllustration } from "@/shared/cards/card-illustration";
@@ -36,7 +35,7 @@ const BENEFITS: readonly IconListItem[] = [
 export function OnboardingScreen(): ReactElement {
   const { isFinishing, finishOnboarding } = useOnboarding();
   const { restoreBackup, isRestoring } = useRestoreBackup(finishOnboarding);
-  const { height, fontScale } = useWindowDimensions();
+
   return (
     <HeroPage
       header={<Logo />}
@@ -58,7 +57,7 @@ export function OnboardingScreen(): ReactElement {
       }
     >
       <Column flexGrow={1} gap={20} justifyContent="center">
-        {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && <CardIllustration />}
+        <CardIllustration minWindowHeight={MIN_ILLUSTRATED_HEIGHT} />
         <Text role="heading" variant="display">
           Get your annual{"\n"}fees <Span color="primary">back.</Span>
         </Text>
