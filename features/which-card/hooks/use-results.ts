@@ -11,6 +11,7 @@ import {
   type CardRanking,
   type CardReturn,
 } from "@/domain/card-ranking";
+import { groupBy } from "@/domain/collections";
 import { type PerkPeriod } from "@/domain/perk-periods";
 import { type Purchase } from "@/domain/purchase-matching";
 import { type Wallet } from "@/domain/wallet";
@@ -54,20 +55,24 @@ function getRankedResults(wallet: Wallet, purchase: Required<Purchase>): Results
   const hasMerchant = purchase.merchantKey !== "";
   const dependsOnMerchant =
     !hasMerchant && Boolean(bestRow?.credit?.perk.terms.merchantHints.length);
-  const section: ResultSection = {
-    key: "cards",
-    title: "Next best",
-    items: otherRows.map((row, rank) => ({
-      key: `rank:${rank}`,
-      type: "return",
-      row,
-      isHighestTotal: row === ranking.highestTotalRow,
-      hasMerchant,
-    })),
-  };
+  const items = otherRows.map((row, rank) => ({
+    key: `rank:${rank}`,
+    type: "return" as const,
+    row,
+    isHighestTotal: row === ranking.highestTotalRow,
+    hasMerchant,
+  }));
+  // Cards with a credit rank first, so a card without one can follow with a higher value.
+  const [nextItems = [], laterItems = []] = groupBy(items, ({ row }) =>
+    Boolean(row.credit),
+  ).values();
+  const sections = [
+    { key: "cards", title: "Next best", items: nextItems },
+    { key: "later-cards", title: "Without a credit", items: laterItems },
+  ];
   return {
     ...ranking,
-    sections: [section].filter(hasItems),
+    sections: sections.filter(hasItems),
     elsewhereRow: dependsOnMerchant
       ? findBestRowElsewhere(wallet, purchase, REWARD_CURRENCIES)
       : undefined,

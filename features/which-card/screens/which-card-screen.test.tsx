@@ -59,6 +59,11 @@ describe("the results", () => {
     expect(getBestPick()).toHaveTextContent(/Amex Gold.*\$10back.*Uses \$10 dining credit/u);
   });
 
+  it("list the cards without a credit under their own heading", async () => {
+    await openWhichCard(createTestWallet({ cards: [{}, {}, { product: CASH_CARD }] }), "40");
+    expect(screen.getByRole("heading", { name: "Without a credit" })).toBeOnTheScreen();
+  });
+
   it("name where the credit works while no store is entered", async () => {
     await openWhichCard(CATALOG_WALLET, "40");
     expect(getBestPick()).toHaveTextContent(/At Grubhub, /);
