@@ -114,6 +114,11 @@ describe("isRecapDue", () => {
     expect(isRecapDue(closeCardOn(closedOn), TODAY)).toBe(expected);
   });
 
+  it("is false when no card has a credit", () => {
+    const wallet = createTestWallet({ perks: [], settings: { lastRecapMonth: "2027-03" } });
+    expect(isRecapDue(wallet, TODAY)).toBe(false);
+  });
+
   it("is false when the only card was closed for all of last month and then reopened", () => {
     const wallet = applyAction(closeCardOn("2027-02-10"), reopenCard, {
       userCardId: "card-1",

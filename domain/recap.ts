@@ -36,7 +36,11 @@ export function hasSeenRecap(wallet: Wallet, today: LocalDate): boolean {
 }
 
 export function isRecapDue(wallet: Wallet, today: LocalDate): boolean {
-  return !hasSeenRecap(wallet, today) && hadCardDuring(wallet, getRecapMonth(today));
+  const month = getRecapMonth(today);
+  return (
+    !hasSeenRecap(wallet, today) &&
+    listHeldCards(wallet).some((card) => card.perks.length > 0 && wasOpenDuring(card, month))
+  );
 }
 
 function listExpiringPeriods(wallet: Wallet, today: LocalDate): PerkPeriod[] {
