@@ -39,5 +39,9 @@ export function getMaxFontScale(variant: TextVariant): number {
   if (fontSize > 40) {
     return 1.1;
   }
+  // A title stays larger than the body text under it.
+  if (variant === "title") {
+    return 1.6;
+  }
   return fontSize > 16 ? 1.3 : 2;
 }

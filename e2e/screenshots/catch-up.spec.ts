@@ -31,7 +31,7 @@ captureState("catch-up-award", { scenario: "empty" }, async (page) => {
   await pressButton(page, "Add card");
   await openCard(page, "Amex Gold");
   await pressButton(page, "Add a credit");
-  await pressControl(page, "radio", "Free night or award");
+  await pressControl(page, "radio", "Award");
   await enterText(page, "Name", "Free night");
   await pressButton(page, "Add credit");
   await pressButton(page, "Catch up");

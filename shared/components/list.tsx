@@ -32,10 +32,12 @@ interface SectionHeaderProps {
 }
 
 export function SectionHeader({ title, badge, children }: SectionHeaderProps): ReactElement {
+  const isStacked = useWidthClass() === "stacked";
   return (
     <Row
       minHeight="$target"
       marginTop={6}
+      paddingVertical={isStacked ? 6 : 0}
       columnGap={12}
       flexWrap="wrap"
       alignContent="center"

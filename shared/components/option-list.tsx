@@ -46,7 +46,7 @@ export function OptionList<Value>({
               <Icon
                 name={isSelected ? "check-circle" : "circle-outline"}
                 size={22}
-                color={isSelected ? "primary" : "chartBar"}
+                color={isSelected ? "primary" : "muted"}
               />
             </Row>
           </Touchable>

@@ -134,6 +134,8 @@ const styles = StyleSheet.create({
   sectionHeader: { paddingHorizontal: GUTTER },
   row: { marginHorizontal: GUTTER, borderWidth: 1, borderTopWidth: 0 },
   firstRow: {
+    // The border is outside the cell, so that rows with equal content have equal heights.
+    marginTop: -1,
     borderTopWidth: 1,
     borderTopLeftRadius: RADII.panel,
     borderTopRightRadius: RADII.panel,

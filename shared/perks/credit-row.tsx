@@ -9,17 +9,19 @@ import { ListRow } from "@/shared/components/list";
 import { ClaimButton } from "./claim-button";
 import { EnrollmentNote } from "./enrollment-note";
 import { PerkIcon } from "./perk-icon";
+import { SubtitleDetail } from "./subtitle-detail";
 
 interface CreditRowProps {
   readonly period: PerkPeriod;
-  readonly subtitle: string;
+  /** Follows the card's label. */
+  readonly detail?: string;
   readonly onClaimed?: (period: PerkPeriod) => void;
 }
 
 /** One period of a perk: the row opens its sheet and the button claims it. */
 export const CreditRow = memo(function CreditRow({
   period,
-  subtitle,
+  detail,
   onClaimed,
 }: CreditRowProps): ReactElement {
   const { terms, key } = period.perk;
@@ -31,7 +33,8 @@ export const CreditRow = memo(function CreditRow({
       title={terms.title}
       subtitle={
         <>
-          {subtitle}
+          {period.card.label}
+          {detail !== undefined && <SubtitleDetail>{detail}</SubtitleDetail>}
           {isEnrollmentDue && <EnrollmentNote />}
         </>
       }

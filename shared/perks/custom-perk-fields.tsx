@@ -25,7 +25,7 @@ import { ResetBasisField } from "./reset-basis-field";
 
 const KIND_OPTIONS: Option<CustomPerkFormInput["kind"]>[] = [
   { value: "credit", label: "Credit" },
-  { value: "award", label: "Free night or award" },
+  { value: "award", label: "Award" },
 ];
 
 const PERIOD_OPTIONS = perkSchema.shape.period.options.map((period): Option<Period> => ({

@@ -41,11 +41,7 @@ export function usePeriodSections(
   const today = useToday();
   const renderRow = useCallback(
     (period: PerkPeriod) => (
-      <CreditRow
-        period={period}
-        subtitle={describeCredit(period, today)}
-        onClaimed={retainPeriod}
-      />
+      <CreditRow period={period} detail={describeCredit(period, today)} onClaimed={retainPeriod} />
     ),
     [retainPeriod, today],
   );

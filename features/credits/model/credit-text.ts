@@ -22,7 +22,7 @@ function describeBalance(period: PerkPeriod, today: LocalDate): string | undefin
     : `${formatMoney(period.remaining)} left`;
 }
 
-/** Formats "Amex Gold · monthly" or "Amex Gold · $4 left". */
+/** Formats "monthly" or "$4 left". */
 export function describeCredit(period: PerkPeriod, today: LocalDate): string {
-  return `${period.card.label} · ${describeBalance(period, today) ?? formatFrequency(period.perk.terms)}`;
+  return describeBalance(period, today) ?? formatFrequency(period.perk.terms);
 }

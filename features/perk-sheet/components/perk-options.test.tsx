@@ -177,7 +177,7 @@ describe("a custom credit", () => {
 
   it("is added as an award without an amount", async () => {
     const services = await renderAddSheet();
-    await pressControl("radio", "Free night or award");
+    await pressControl("radio", "Award");
     await enterText("How many", "2");
     await enterText("Name", "Free night");
     await pressButton("Add credit");

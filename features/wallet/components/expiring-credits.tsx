@@ -62,10 +62,8 @@ export function ExpiringCredits({
           <CreditRow
             key={getPeriodKey(period)}
             period={period}
-            subtitle={
-              period.end === nextDeadline
-                ? period.card.label
-                : `${period.card.label} · ends ${formatShortDate(period.end, today)}`
+            detail={
+              period.end === nextDeadline ? undefined : `ends ${formatShortDate(period.end, today)}`
             }
             onClaimed={retainPeriod}
           />
