@@ -15,7 +15,7 @@ import { useWidthClass } from "@/shared/layout/width-class";
 import { useClaim } from "./use-claim";
 import { useLivePeriod } from "./use-live-period";
 
-const MAX_INLINE_AMOUNT_LENGTH = "$9.99".length;
+const MAX_INLINE_LABEL_LENGTH = "Claim $9.99".length;
 
 interface PillButtonProps {
   readonly verb: string;
@@ -25,10 +25,10 @@ interface PillButtonProps {
 }
 
 function PillButton({ verb, amountText, subject, onPress }: PillButtonProps): ReactElement {
-  const hasTwoLines =
-    useWidthClass() === "narrow" || (amountText?.length ?? 0) > MAX_INLINE_AMOUNT_LENGTH;
+  const label = amountText ? `${verb} ${amountText}` : verb;
+  const hasTwoLines = useWidthClass() === "narrow" || label.length > MAX_INLINE_LABEL_LENGTH;
   return (
-    <Touchable aria-label={[verb, amountText, subject].filter(Boolean).join(" ")} onPress={onPress}>
+    <Touchable aria-label={`${label} ${subject}`} onPress={onPress}>
       <Row
         minHeight={38}
         flexDirection={hasTwoLines ? "column" : "row"}
