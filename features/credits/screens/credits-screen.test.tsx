@@ -121,7 +121,10 @@ describe("Claimed", () => {
 
 describe("Missed", () => {
   const MARCH_CREDIT = "$10 Dining credit, Test Card, ended Mar 31";
-  const CAPPED_WALLET = createTestWallet({ perks: [createPerk({ amount: 2500, maxPerUse: 1000 })], addedOn: "2027-03-01" });
+  const CAPPED_WALLET = createTestWallet({
+    perks: [createPerk({ amount: 2500, maxPerUse: 1000 })],
+    addedOn: "2027-03-01",
+  });
 
   it("covers the last twelve months, latest first", async () => {
     await openView("Missed", createTestWallet({ addedOn: "2025-01-01" }));
