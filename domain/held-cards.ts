@@ -140,11 +140,9 @@ const assignCardNames = memoizeLatest(
   (cards: readonly UserCard[], productsById: ReadonlyMap<string, CatalogCard>) => {
     const getBaseName = (card: UserCard): string =>
       card.nickname || getProductName(getRequired(productsById, card.catalogCardId));
+    const groups = groupBy(cards, (card) => `${card.ownerId}\\${getBaseName(card)}`);
     const namesById = new Map<string, string>();
-    for (const group of groupBy(
-      cards,
-      (card) => `${card.ownerId}\\${getBaseName(card)}`,
-    ).values()) {
+    for (const group of groups.values()) {
       const cardsByDigits = groupBy(group, (card) => card.lastDigits);
       for (const card of group) {
         const digits = group.length > 1 && card.lastDigits ? ` ··${card.lastDigits}` : "";
@@ -181,6 +179,11 @@ export const listHeldCards = memoizeByIdentity((wallet: Wallet): readonly HeldCa
 
 export function listOpenCards(wallet: Wallet): HeldCard[] {
   return listHeldCards(wallet).filter((card) => !card.closedOn);
+}
+
+/** Lists the cards of `personId`, closed ones too. */
+export function listOwnedCards(wallet: Wallet, personId: string): HeldCard[] {
+  return listHeldCards(wallet).filter((card) => card.ownerId === personId);
 }
 
 export function findHeldCard(wallet: Wallet, userCardId: string): HeldCard | undefined {

@@ -147,6 +147,11 @@ export function getDefaultClaimAmount(period: PerkPeriod): Cents {
   return Math.min(period.remaining, period.perk.terms.maxPerUse ?? period.remaining);
 }
 
+/** Returns whether one tap claims the full amount of `period`. */
+export function isClaimableInOneTap(period: PerkPeriod): boolean {
+  return period.card.isEditable && getDefaultClaimAmount(period) === period.amount;
+}
+
 /** Returns the first day of the next period, or undefined if the perk ends with this one. */
 export function getResetDate(period: PerkPeriod): LocalDate | undefined {
   return period.end === period.perk.terms.endsOn ? undefined : addDays(period.end, 1);

@@ -1,9 +1,7 @@
-import { fromZonedTime } from "date-fns-tz/fromZonedTime";
-
 import { type Entitlement } from "@/core/services/entitlements";
 import { type Services } from "@/core/services/services";
 import { setEntitlement, updateSettings } from "@/domain/actions/settings";
-import { addDays } from "@/domain/dates";
+import { addDays, getZonedInstant } from "@/domain/dates";
 
 import { subscribeToBackground, subscribeToForeground } from "./app-state";
 import { type WalletStore } from "./wallet-store";
@@ -32,14 +30,11 @@ export function startDeviceSync(
       ({ isGranted }) => dispatch(updateSettings, { notificationsGranted: isGranted }),
       (error: unknown) => console.warn("Failed to read the notification permission", error),
     );
-    const midnight = fromZonedTime(
-      `${addDays(store.getState().today, 1)}T00:00`,
-      clock.getTimeZone(),
-    );
+    const midnight = getZonedInstant(addDays(store.getState().today, 1), 0, clock.getTimeZone());
     clearTimeout(midnightTimeoutId);
     midnightTimeoutId = setTimeout(
       readDeviceState,
-      Math.max(1_000, midnight.getTime() - clock.getNow().getTime()),
+      Math.max(1_000, Date.parse(midnight) - clock.getNow().getTime()),
     );
   }
 

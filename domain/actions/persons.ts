@@ -1,8 +1,8 @@
 import { isPremium } from "../free-tier";
+import { listOwnedCards } from "../held-cards";
 import { LIMITS } from "../limits";
 import { createFailure, createSuccess, mapResult, type Failure, type Result } from "../result";
 import { nameSchema } from "../schemas/primitives";
-import { type UserCard } from "../schemas/wallet";
 import { formatQuantity } from "../text";
 import { type ActionContext, type Wallet } from "../wallet";
 import { applyAutoClaims } from "./auto-claims";
@@ -19,11 +19,6 @@ interface NameInput {
 
 interface MoveCardsInput extends PersonReference {
   readonly newOwnerId: string;
-}
-
-/** Lists the cards of `personId`, closed ones too. */
-export function listOwnedCards(wallet: Wallet, personId: string): UserCard[] {
-  return wallet.userCards.filter((card) => card.ownerId === personId);
 }
 
 function normalizeName(text: string): string {

@@ -57,6 +57,7 @@ function createRowCell<Item>(
   };
 }
 
+/** Runs for every row after each claim; zustand's `shallow` would build two maps per row. */
 function areOptionsEqual<Item>(first: RowOptions<Item>, second: RowOptions<Item>): boolean {
   const secondValues = Object.values(second);
   return Object.values(first).every((value, index) => value === secondValues[index]);

@@ -1,8 +1,8 @@
 import { formatMonthDay, formatShortDate, type LocalDate } from "@/domain/dates";
 import { formatMoney } from "@/domain/money";
 import {
-  getDefaultClaimAmount,
   getResetDate,
+  isClaimableInOneTap,
   isMultiYear,
   type PerkPeriod,
 } from "@/domain/perk-periods";
@@ -14,9 +14,7 @@ import { type GroupedPerk } from "./perk-groups";
 
 /** Returns whether the row's claim button or check mark shows the full amount of `period`. */
 function isAmountOnButton(period: PerkPeriod): boolean {
-  return period.isOpen
-    ? period.card.isEditable && getDefaultClaimAmount(period) === period.amount
-    : period.claimed === period.amount;
+  return period.isOpen ? isClaimableInOneTap(period) : period.claimed === period.amount;
 }
 
 function describeBalance(period: PerkPeriod): string {

@@ -1,6 +1,6 @@
 import { type LocalDate } from "@/domain/dates";
 import { formatMoney } from "@/domain/money";
-import { getDefaultClaimAmount, type PerkPeriod } from "@/domain/perk-periods";
+import { isClaimableInOneTap, type PerkPeriod } from "@/domain/perk-periods";
 import { formatQuantity } from "@/domain/text";
 import { describeMissedAmount } from "@/shared/perks/missed-text";
 import { formatFrequency } from "@/shared/perks/perk-labels";
@@ -17,9 +17,7 @@ function describeBalance(period: PerkPeriod, today: LocalDate): string | undefin
   if (hasEnded) {
     return describeMissedAmount(period);
   }
-  return period.card.isEditable && getDefaultClaimAmount(period) === period.amount
-    ? undefined
-    : `${formatMoney(period.remaining)} left`;
+  return isClaimableInOneTap(period) ? undefined : `${formatMoney(period.remaining)} left`;
 }
 
 /** Formats "monthly" or "$4 left". */

@@ -2,8 +2,8 @@ import { useState, type ReactElement } from "react";
 
 import { useWallet } from "@/core/store/hooks";
 import { checkOwner } from "@/domain/actions/cards";
-import { listOwnedCards } from "@/domain/actions/persons";
 import { isPremium } from "@/domain/free-tier";
+import { listOwnedCards } from "@/domain/held-cards";
 import { FREE_CARD_COUNT } from "@/domain/limits";
 import { type Person } from "@/domain/schemas/wallet";
 import { formatQuantity } from "@/domain/text";

@@ -1,12 +1,8 @@
 import { useState } from "react";
 
 import { useDispatch, useWallet } from "@/core/store/hooks";
-import {
-  checkPersonLimit,
-  deletePerson,
-  listOwnedCards,
-  movePersonCards,
-} from "@/domain/actions/persons";
+import { checkPersonLimit, deletePerson, movePersonCards } from "@/domain/actions/persons";
+import { listOwnedCards } from "@/domain/held-cards";
 import { type Person } from "@/domain/schemas/wallet";
 import { reportResult } from "@/shared/feedback/toast-store";
 import { requestConfirmation } from "@/shared/overlays/confirmation";

@@ -1,7 +1,7 @@
 import { type ReactElement } from "react";
 
 import { useIsPremium, useWallet } from "@/core/store/hooks";
-import { listHeldCards } from "@/domain/held-cards";
+import { listOwnedCards } from "@/domain/held-cards";
 import { Banner } from "@/shared/components/banner";
 import { Button } from "@/shared/components/button";
 import { EmptyState } from "@/shared/components/empty-state";
@@ -42,7 +42,7 @@ export function HouseholdScreen(): ReactElement {
             <PersonRow
               key={person.id}
               person={person}
-              cards={listHeldCards(wallet).filter(({ ownerId }) => ownerId === person.id)}
+              cards={listOwnedCards(wallet, person.id)}
               onRename={() => startRenaming(person)}
               onDelete={() => startDeleting(person)}
             />

@@ -1,7 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { startTransition, useState } from "react";
 import { useForm, type Control } from "react-hook-form";
-import { Keyboard } from "react-native";
 import * as z from "zod";
 
 import { REWARD_CURRENCIES } from "@/catalog/catalog";
@@ -68,7 +67,6 @@ export function useClaimForm({ card, perk }: CardPerk, initialDate?: LocalDate):
         amount,
         claimedOn,
         onSuccess() {
-          Keyboard.dismiss();
           startTransition(() => reset(undefined, { keepDirtyValues: false }));
         },
         onFailure: ({ error }) => setError("amount", { message: error.message }),

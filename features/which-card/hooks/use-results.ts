@@ -63,9 +63,8 @@ function getRankedResults(wallet: Wallet, purchase: Required<Purchase>): Results
     hasMerchant,
   }));
   // Cards with a credit rank first, so a card without one can follow with a higher value.
-  const [nextItems = [], laterItems = []] = groupBy(items, ({ row }) =>
-    Boolean(row.credit),
-  ).values();
+  const groupsInRankOrder = groupBy(items, ({ row }) => Boolean(row.credit));
+  const [nextItems = [], laterItems = []] = groupsInRankOrder.values();
   const sections = [
     { key: "cards", title: "Next best", items: nextItems },
     { key: "later-cards", title: "Without a credit", items: laterItems },
