@@ -1,12 +1,12 @@
-import { createContext, unwrapResult } from "@/dev/samples/builders";
+import { createContext } from "@/dev/samples/builders";
 import { listMissedDeadlines } from "@/test/queries";
+import { roundTripBackup } from "@/test/stored-wallets";
 import { applyAction, createPerk, createProduct, createTestWallet, PERK_KEY } from "@/test/wallets";
 
 import { editCard } from "./actions/cards";
 import { saveCustomPerk } from "./actions/custom-perks";
 import { correctPerk, setTrackingMode } from "./actions/perks";
 import { refreshWallet } from "./actions/refresh-wallet";
-import { parseBackup, serializeBackup } from "./backup";
 
 /** Applies each `[today, action, input]` to the default perk, in order. */
 function applySteps(wallet, ...steps) {
@@ -77,12 +77,7 @@ describe("missed periods after a reverted edit", () => {
       correctPerk,
       { amount: 500 },
     ]);
-    const backup = serializeBackup(editedWallet, "2027-02-10T20:00:00.000Z");
-    const wallet = applySteps(unwrapResult(parseBackup(backup, [])), [
-      "2027-02-11",
-      correctPerk,
-      {},
-    ]);
+    const wallet = applySteps(roundTripBackup(editedWallet), ["2027-02-11", correctPerk, {}]);
     expect(listMissedDeadlines(wallet, "2027-02-11")).toEqual(["2027-01-31"]);
   });
 });

@@ -1,5 +1,5 @@
 import { openApp, setSafeAreaInsets, test } from "../preview";
-import { storeWallet } from "./stored-wallet";
+import { seedPreviewStorage } from "./stored-wallet";
 
 const ANIMATION_DURATION_MS = 800;
 
@@ -19,7 +19,7 @@ export async function saveScreenshots(page, name) {
 export function captureState(name, { isDense, wallet, ...options }, prepare) {
   async function runCapture(page, fileName) {
     if (wallet) {
-      await storeWallet(page, wallet);
+      await seedPreviewStorage(page, wallet);
     }
     await openApp(page, options);
     await prepare?.(page);

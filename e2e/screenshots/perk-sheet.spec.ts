@@ -4,7 +4,6 @@ import { addClaims, applyAction, createPerk, createTestWallet } from "@/test/wal
 import { enterText, pressButton, pressControl } from "../preview";
 import { captureState } from "./capture";
 import { openCard, openSheet } from "./card-steps";
-import { openStoredWallet } from "./stored-wallet";
 
 /** Returns the step that opens a perk from Card Detail and then presses `buttonName`, if given. */
 function openPerk(cardLabel, title, buttonName) {
@@ -67,8 +66,7 @@ function createWalletWithPerk(overrides) {
 
 /** Captures the only perk of `wallet`, first expanding the section `sectionName`, if given. */
 function captureStoredPerk(name, wallet, sectionName) {
-  captureState(name, { scenario: "empty" }, async (page) => {
-    await openStoredWallet(page, wallet);
+  captureState(name, { wallet }, async (page) => {
     await openCard(page, "Test Card");
     if (sectionName) {
       await pressButton(page, sectionName);

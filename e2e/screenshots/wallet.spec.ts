@@ -2,6 +2,7 @@ import { addClaims, createTestWallet } from "@/test/wallets";
 
 import { pressButton, test } from "../preview";
 import { captureState } from "./capture";
+import { scrollDown } from "./card-steps";
 
 const claimCredit = (page) => pressButton(page, /^Claim \$/);
 
@@ -10,10 +11,7 @@ captureState("wallet-empty", { scenario: "empty", permission: "denied", isDense:
 captureState("wallet-claimed", { scenario: "free" }, claimCredit);
 captureState("wallet-lapsed", { scenario: "lapsed" });
 captureState("wallet-long-text", { scenario: "long-text", isDense: true });
-captureState("wallet-household", { scenario: "household" }, async (page) => {
-  await page.mouse.move(200, 400);
-  await page.mouse.wheel(0, 3000);
-});
+captureState("wallet-household", { scenario: "household" }, (page) => scrollDown(page, 3000));
 captureState("wallet-all-claimed", {
   wallet: addClaims(createTestWallet({ addedOn: "2027-09-02" }), {
     amount: 1000,

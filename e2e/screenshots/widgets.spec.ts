@@ -2,7 +2,7 @@ import { addClaims, createPerk, createProduct, createTestWallet } from "@/test/w
 
 import { loadPreview, test } from "../preview";
 import { saveScreenshots } from "./capture";
-import { storeWallet } from "./stored-wallet";
+import { seedPreviewStorage } from "./stored-wallet";
 
 test.use({ viewport: { width: 1480, height: 940 } });
 
@@ -10,7 +10,7 @@ test.use({ viewport: { width: 1480, height: 940 } });
 function captureWidgets(name, { wallet, ...options }, expectedText) {
   test(name, async ({ page }) => {
     if (wallet) {
-      await storeWallet(page, wallet);
+      await seedPreviewStorage(page, wallet);
     }
     await loadPreview(page, { widgetDate: "2027-09-24", ...options });
     await page.getByText(expectedText).filter({ visible: true }).first().waitFor();

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Keyboard } from "react-native";
 
 import { openPerkSheet } from "@/core/navigation/perk-sheet-store";
 import { PARTNER_ID } from "@/dev/samples/builders";
@@ -59,6 +60,15 @@ describe("claiming", () => {
     await pressButton("Claim $6");
     await pressButton("Close Dining credit");
     expect(screen.getByLabelText("Month: $6 claimed, $4 left")).toBeOnTheScreen();
+  });
+
+  it("dismisses the keyboard, which would cover the Undo toast", async () => {
+    await renderPerkSheet();
+    await enterText("Amount", "6");
+    const dismissSpy = jest.spyOn(Keyboard, "dismiss").mockClear();
+    await pressButton("Claim $6");
+    expect(dismissSpy).toHaveBeenCalled();
+    dismissSpy.mockRestore();
   });
 
   it("refuses $5 when $4 is left", async () => {
